@@ -1,0 +1,20 @@
+/** The subset of async-storage that the app uses. `setMany` is one transaction. */
+export type KeyValueStorage = {
+    getMany(keys: string[]): Promise<Record<string, string | null>>;
+    setMany(entries: Record<string, string>): Promise<void>;
+    removeMany(keys: string[]): Promise<void>;
+    getAllKeys(): Promise<string[]>;
+};
+
+/**
+ * Files in the app's document directory. Every path is relative to that directory, and a write
+ * creates missing parent directories.
+ */
+export type FileStorage = {
+    hasFile(path: string): Promise<boolean>;
+    writeText(path: string, text: string): Promise<void>;
+    readBase64(path: string): Promise<string>;
+    copyFile(sourcePath: string, targetPath: string): Promise<void>;
+    /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
+    removePath(path: string): Promise<void>;
+};
