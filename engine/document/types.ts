@@ -34,12 +34,15 @@ export type PathRecord = Readonly<{
     bounds: Bounds;
 }>;
 
+export type LayerEdit =
+    | Readonly<{ type: 'updateLayer'; layerId: string; properties: LayerProperties }>
+    | Readonly<{ type: 'reorderLayers'; layerIds: readonly string[] }>;
+
 /** One change to a document. An online drawing sends each edit as one operation. */
 export type Edit =
     | Readonly<{ type: 'add' | 'update'; path: PathRecord }>
     | Readonly<{ type: 'delete'; pathId: string }>
-    | Readonly<{ type: 'updateLayer'; layerId: string; properties: LayerProperties }>
-    | Readonly<{ type: 'reorderLayers'; layerIds: readonly string[] }>;
+    | LayerEdit;
 
 /** The edits of one gesture: one undo step and one timeline row. Adds precede deletes. */
 export type ChangeSet = Readonly<{ id: string; edits: readonly Edit[] }>;
@@ -52,6 +55,8 @@ export type DocumentChange = Readonly<{
     paths: readonly PathChange[];
     layers: Readonly<{ before: readonly Layer[]; after: readonly Layer[] }> | null;
 }>;
+
+export type ZRange = Readonly<{ min: number; max: number }>;
 
 export type ReadonlyDocument = {
     /** Returns the five layers by ascending index; the same array until a layer changes. */
@@ -66,5 +71,23 @@ export type ReadonlyDocument = {
     sortPaths(paths: PathRecord[]): PathRecord[];
     /** Returns the bounds of the paths on visible layers, or null when there are none. */
     getContentBounds(): Bounds | null;
+    /** Returns a range that holds 0 and every `z` of the layer. A delete does not shrink it. */
+    getZRange(layerId: string): ZRange;
     subscribe(listener: (change: DocumentChange) => void): () => void;
+};
+
+/** Every method that changes paths or layers notifies the subscribers once. */
+export type MutableDocument = ReadonlyDocument & {
+    /** An add and an update both store the path. Deleting a missing path changes nothing. */
+    applyEdits(edits: readonly Edit[]): DocumentChange;
+    /** Stores each record, or deletes the id when it is null, and replaces the layers if given. */
+    writeRecords(
+        paths: ReadonlyMap<string, PathRecord | null>,
+        layers?: readonly Layer[],
+    ): DocumentChange;
+    /** Stores a chunk of paths, replacing those with the same ids. */
+    loadPaths(paths: readonly PathRecord[]): DocumentChange;
+    setLayers(layers: readonly Layer[]): DocumentChange;
+    /** Accounts for stored paths that are not loaded yet, so that new paths stack above them. */
+    extendZRange(layerId: string, range: ZRange): void;
 };

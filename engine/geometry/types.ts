@@ -20,3 +20,12 @@ export type Anchor = Readonly<{
  * hold the same string, so opening a drawing decodes no anchors and `===` compares geometry.
  */
 export type PackedAnchors = string & { readonly brand: 'PackedAnchors' };
+
+/**
+ * The absolute control points of consecutive cubic segments as a flat x, y list: the start point,
+ * then two control points and an end point per segment. A dot is a start point alone.
+ */
+export type Spline = readonly number[];
+
+/** Vertices as a flat x, y list. */
+export type Polyline = readonly number[];

@@ -1,0 +1,81 @@
+import { transformPoint } from '@/engine/geometry/transform';
+import type { Bounds, Point, Polyline, Transform } from '@/engine/geometry/types';
+
+/** The identity of `uniteBounds`. It intersects nothing. */
+export const EMPTY_BOUNDS: Bounds = {
+    minX: Infinity,
+    minY: Infinity,
+    maxX: -Infinity,
+    maxY: -Infinity,
+};
+
+export const isBoundsEmpty = (bounds: Bounds): boolean => bounds.minX > bounds.maxX;
+
+export const getPolylineBounds = (polyline: Polyline): Bounds => {
+    let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
+    for (let index = 0; index < polyline.length; index += 2) {
+        const x = polyline[index];
+        const y = polyline[index + 1];
+        if (x < minX) minX = x;
+        if (x > maxX) maxX = x;
+        if (y < minY) minY = y;
+        if (y > maxY) maxY = y;
+    }
+    return { minX, minY, maxX, maxY };
+};
+
+export const getPointsBounds = (points: readonly Point[]): Bounds =>
+    getPolylineBounds(points.flatMap(({ x, y }) => [x, y]));
+
+export const getCircleBounds = ({ x, y }: Point, radius: number): Bounds => ({
+    minX: x - radius,
+    minY: y - radius,
+    maxX: x + radius,
+    maxY: y + radius,
+});
+
+export const expandBounds = (bounds: Bounds, margin: number): Bounds => ({
+    minX: bounds.minX - margin,
+    minY: bounds.minY - margin,
+    maxX: bounds.maxX + margin,
+    maxY: bounds.maxY + margin,
+});
+
+export const uniteBounds = (first: Bounds, second: Bounds): Bounds => ({
+    minX: Math.min(first.minX, second.minX),
+    minY: Math.min(first.minY, second.minY),
+    maxX: Math.max(first.maxX, second.maxX),
+    maxY: Math.max(first.maxY, second.maxY),
+});
+
+export const intersectsBounds = (first: Bounds, second: Bounds): boolean =>
+    first.minX <= second.maxX &&
+    first.maxX >= second.minX &&
+    first.minY <= second.maxY &&
+    first.maxY >= second.minY;
+
+export const containsBounds = (outer: Bounds, inner: Bounds): boolean =>
+    outer.minX <= inner.minX &&
+    outer.maxX >= inner.maxX &&
+    outer.minY <= inner.minY &&
+    outer.maxY >= inner.maxY;
+
+export const containsPoint = (bounds: Bounds, { x, y }: Point): boolean =>
+    x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
+
+export const getBoundsCenter = (bounds: Bounds): Point => ({
+    x: (bounds.minX + bounds.maxX) / 2,
+    y: (bounds.minY + bounds.maxY) / 2,
+});
+
+/** Returns the corners clockwise from the top left. */
+export const getBoundsCorners = ({ minX, minY, maxX, maxY }: Bounds): Point[] => [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+];
+
+/** Returns the axis-aligned bounds of the transformed corners. */
+export const transformBounds = (transform: Transform, bounds: Bounds): Bounds =>
+    getPointsBounds(getBoundsCorners(bounds).map((corner) => transformPoint(transform, corner)));

@@ -1,0 +1,46 @@
+import { compose, inverse, rotate, scale, type Matrix } from 'transformation-matrix';
+
+import type { Point, Transform } from '@/engine/geometry/types';
+
+export const IDENTITY_TRANSFORM: Transform = [1, 0, 0, 1, 0, 0];
+
+const toMatrix = (transform: Transform): Matrix => ({
+    a: transform[0],
+    b: transform[1],
+    c: transform[2],
+    d: transform[3],
+    e: transform[4],
+    f: transform[5],
+});
+
+const fromMatrix = ({ a, b, c, d, e, f }: Matrix): Transform => [a, b, c, d, e, f];
+
+/** Returns the transform that applies `inner` first and `outer` second. */
+export const multiplyTransforms = (outer: Transform, inner: Transform): Transform =>
+    fromMatrix(compose(toMatrix(outer), toMatrix(inner)));
+
+export const invertTransform = (transform: Transform): Transform =>
+    fromMatrix(inverse(toMatrix(transform)));
+
+export const createTranslation = (x: number, y: number): Transform => [1, 0, 0, 1, x, y];
+
+/** A positive `radians` turns clockwise, because the y axis points down. */
+export const createRotation = (radians: number, center?: Point): Transform =>
+    fromMatrix(rotate(radians, center?.x, center?.y));
+
+export const createScaling = (scaleX: number, scaleY: number, center?: Point): Transform =>
+    fromMatrix(scale(scaleX, scaleY, center?.x, center?.y));
+
+export const getDeterminant = (transform: Transform): number =>
+    transform[0] * transform[3] - transform[1] * transform[2];
+
+export const transformPoint = (transform: Transform, { x, y }: Point): Point => ({
+    x: transform[0] * x + transform[2] * y + transform[4],
+    y: transform[1] * x + transform[3] * y + transform[5],
+});
+
+/** Applies `transform` without its translation. */
+export const transformVector = (transform: Transform, { x, y }: Point): Point => ({
+    x: transform[0] * x + transform[2] * y,
+    y: transform[1] * x + transform[3] * y,
+});
