@@ -18,3 +18,24 @@ export type FileStorage = {
     /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
     removePath(path: string): Promise<void>;
 };
+
+export type Clock = {
+    /** Returns milliseconds since the Unix epoch. */
+    getTime(): number;
+    /** Returns a function that cancels the timer. */
+    startTimer(callback: () => void, delayMs: number): () => void;
+};
+
+/** Receives a fraction from 0 to 1. */
+export type ProgressListener = (progress: number) => void;
+
+/**
+ * Transfers image bytes with the current user's token. Paths are those of `FileStorage`. A response
+ * with the server's error body rejects with `ServerError`.
+ */
+export type ImageTransfer = {
+    /** Resolves with the image's `url`. */
+    uploadImage(drawingId: string, path: string, onProgress?: ProgressListener): Promise<string>;
+    /** Creates `path` only when the download is complete. */
+    downloadImage(imageUrl: string, path: string): Promise<void>;
+};
