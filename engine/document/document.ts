@@ -69,6 +69,8 @@ export const createDocument = (initialLayers: readonly Layer[]): MutableDocument
         getPathCount: () => paths.size,
         getPaths: () => paths.values(),
         searchPaths: spatialIndex.searchPaths,
+        hasVisiblePath: (bounds) =>
+            layers.some((layer) => layer.visible && spatialIndex.hasPath(layer.id, bounds)),
         sortPaths: (unsortedPaths) => {
             const layerIndexes = Object.fromEntries(layers.map(({ id, index }) => [id, index]));
             return unsortedPaths.sort((first, second) =>

@@ -14,6 +14,12 @@ export const createLayers = (
         locked: false,
     }));
 
+export const getLayerIds = (layers: readonly Layer[]): string[] => layers.map((layer) => layer.id);
+
+export const isLayerVisible = (layer: Layer): boolean => layer.visible;
+
+export const isLayerVisibleAndLocked = (layer: Layer): boolean => layer.visible && layer.locked;
+
 export const isLayerEditable = (layer: Layer): boolean => layer.visible && !layer.locked;
 
 export const applyLayerEdit = (layers: readonly Layer[], edit: LayerEdit): readonly Layer[] => {

@@ -1,11 +1,11 @@
 import { CANVAS_SIZE } from '@/engine/constants';
 import type { PathRecord } from '@/engine/document/types';
-import { EMPTY_BOUNDS, uniteBounds } from '@/engine/geometry/bounds';
+import { EMPTY_BOUNDS, getPolylineBounds, uniteBounds } from '@/engine/geometry/bounds';
 import { clampNumber } from '@/engine/geometry/numbers';
 import { formatSplineData } from '@/engine/geometry/pathData';
-import { decodeSpline, getSplineBounds } from '@/engine/geometry/spline';
+import { decodeSpline, getSplineBounds, SEGMENT_STRIDE } from '@/engine/geometry/spline';
 import { multiplyTransforms } from '@/engine/geometry/transform';
-import type { Bounds, Spline, Transform } from '@/engine/geometry/types';
+import type { Bounds, PackedAnchors, Spline, Transform } from '@/engine/geometry/types';
 
 export type PathProperties = Omit<PathRecord, 'bounds'>;
 
@@ -22,6 +22,12 @@ export const getPathSpline = (path: PathGeometry, canvasTransform?: Transform): 
 /** Returns SVG path data that starts with `M`, holds only finite numbers and has a length. */
 export const getPathData = (path: PathGeometry, canvasTransform: Transform, decimals = 2): string =>
     formatSplineData(getPathSpline(path, canvasTransform), path.closed, decimals);
+
+/** Returns the bounds of the transformed anchors, without their handles. */
+export const getAnchorBounds = (anchors: PackedAnchors, transform: Transform): Bounds =>
+    getPolylineBounds(
+        decodeSpline(anchors, false, transform).filter((_, index) => index % SEGMENT_STRIDE < 2),
+    );
 
 /** Handles can carry a curve arbitrarily far outside the canvas, where nothing is shown. */
 const clampExtent = (value: number): number => clampNumber(value, -CANVAS_SIZE, 2 * CANVAS_SIZE);

@@ -24,6 +24,7 @@ class PathTree extends RBush<PathRecord> {
 export type SpatialIndex = {
     applyChanges(changes: readonly PathChange[]): void;
     searchPaths(bounds: Bounds): PathRecord[];
+    hasPath(layerId: string, bounds: Bounds): boolean;
     getLayerBounds(layerId: string): Bounds;
 };
 
@@ -57,6 +58,7 @@ export const createSpatialIndex = (): SpatialIndex => {
             });
             return paths;
         },
+        hasPath: (layerId, bounds) => trees.get(layerId)?.collides(bounds) ?? false,
         getLayerBounds: (layerId) => trees.get(layerId)?.toJSON() ?? EMPTY_BOUNDS,
     };
 };

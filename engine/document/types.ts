@@ -67,6 +67,8 @@ export type ReadonlyDocument = {
     getPaths(): Iterable<PathRecord>;
     /** Returns the paths of all layers whose bounds intersect `bounds`, in no particular order. */
     searchPaths(bounds: Bounds): PathRecord[];
+    /** Returns whether the bounds of a path on a visible layer intersect `bounds`. */
+    hasVisiblePath(bounds: Bounds): boolean;
     /** Sorts `paths` in place into paint order: layer index, `z`, then id. */
     sortPaths(paths: PathRecord[]): PathRecord[];
     /** Returns the bounds of the paths on visible layers, or null when there are none. */

@@ -1,12 +1,12 @@
 import type { ChangeSet, PathRecord, ReadonlyDocument } from '@/engine/document/types';
+import type { HandleSide } from '@/engine/geometry/anchors';
+import type { ShapeKind } from '@/engine/geometry/shapes';
 import type { Point, Polyline, Transform } from '@/engine/geometry/types';
 import type { ReadonlyStore } from '@/engine/store';
 
 export type ToolName = 'pen' | 'eraser' | 'select' | 'anchor' | 'shape' | 'eyedropper';
 
 export type EraserMode = 'whole' | 'split';
-
-export type ShapeKind = 'line' | 'arrow' | 'rectangle' | 'ellipse';
 
 export type PathStyle = Pick<PathRecord, 'strokeColor' | 'fillColor' | 'strokeWidth' | 'opacity'>;
 
@@ -45,8 +45,8 @@ export type RefusalReason =
 export type Selection = Readonly<{
     pathIds: ReadonlySet<string>;
     imageCount: number;
-    /** The style of one selected stroke or shape, or null when only images are selected. */
-    style: PathStyle | null;
+    /** The style of one selected path: a stroke or shape if there is one. */
+    style: PathStyle;
     /** Null when the selection spans several layers. */
     layerId: string | null;
 }>;
@@ -54,6 +54,8 @@ export type Selection = Readonly<{
 export type EditorState = ToolOptions &
     Readonly<{
         tool: ToolName;
+        /** The last used of the tools that draw with `style`. */
+        drawingTool: 'pen' | 'shape';
         /** The style of new paths. `fillColor` applies to rectangles and ellipses. */
         style: PathStyle;
         activeLayerId: string;
@@ -87,7 +89,7 @@ export type SelectionBox = Readonly<{
 
 export type AnchorMarker = Readonly<{ point: Point; isSelected: boolean; isSmooth: boolean }>;
 
-export type HandleMarker = Readonly<{ side: 'in' | 'out'; anchorPoint: Point; point: Point }>;
+export type HandleMarker = Readonly<{ side: HandleSide; anchorPoint: Point; point: Point }>;
 
 /** What the tools show above the document, in canvas coordinates. Unchanged fields keep identity. */
 export type Overlay = Readonly<{

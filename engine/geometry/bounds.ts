@@ -1,4 +1,3 @@
-import { transformPoint } from '@/engine/geometry/transform';
 import type { Bounds, Point, Polyline, Transform } from '@/engine/geometry/types';
 
 /** The identity of `uniteBounds`. It intersects nothing. */
@@ -77,5 +76,13 @@ export const getBoundsCorners = ({ minX, minY, maxX, maxY }: Bounds): Point[] =>
 ];
 
 /** Returns the axis-aligned bounds of the transformed corners. */
-export const transformBounds = (transform: Transform, bounds: Bounds): Bounds =>
-    getPointsBounds(getBoundsCorners(bounds).map((corner) => transformPoint(transform, corner)));
+export const transformBounds = (transform: Transform, bounds: Bounds): Bounds => {
+    const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = transform;
+    const { minX, minY, maxX, maxY } = bounds;
+    return {
+        minX: a * (a < 0 ? maxX : minX) + c * (c < 0 ? maxY : minY) + e,
+        minY: b * (b < 0 ? maxX : minX) + d * (d < 0 ? maxY : minY) + f,
+        maxX: a * (a < 0 ? minX : maxX) + c * (c < 0 ? minY : maxY) + e,
+        maxY: b * (b < 0 ? minX : maxX) + d * (d < 0 ? minY : maxY) + f,
+    };
+};

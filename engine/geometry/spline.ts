@@ -1,6 +1,6 @@
 import { clampNumber } from '@/engine/geometry/numbers';
 import { unpackAnchorValues, VALUES_PER_ANCHOR } from '@/engine/geometry/packing';
-import type { Bounds, PackedAnchors, Spline, Transform } from '@/engine/geometry/types';
+import type { Bounds, PackedAnchors, Point, Spline, Transform } from '@/engine/geometry/types';
 
 /** The number of values that each cubic segment adds to a `Spline`. */
 export const SEGMENT_STRIDE = 6;
@@ -11,6 +11,26 @@ const MAX_COORDINATE = 1e9;
 const MAX_STEPS_PER_SEGMENT = 1024;
 
 export const getSegmentCount = (spline: Spline): number => (spline.length - 2) / SEGMENT_STRIDE;
+
+/** Returns whether the segment at `offset` has no handles. */
+export const isSegmentStraight = (spline: Spline, offset: number): boolean =>
+    spline[offset] === spline[offset + 2] &&
+    spline[offset + 1] === spline[offset + 3] &&
+    spline[offset + 4] === spline[offset + 6] &&
+    spline[offset + 5] === spline[offset + 7];
+
+const isOutsideRange = (spline: Spline, index: number, min: number, max: number): boolean =>
+    spline[index] < min
+        ? spline[index + 6] < min && spline[index + 2] < min && spline[index + 4] < min
+        : spline[index] > max &&
+          spline[index + 6] > max &&
+          spline[index + 2] > max &&
+          spline[index + 4] > max;
+
+/** Returns whether all control points of the segment at `offset` are on one side of `bounds`. */
+export const isSegmentOutside = (spline: Spline, offset: number, bounds: Bounds): boolean =>
+    isOutsideRange(spline, offset, bounds.minX, bounds.maxX) ||
+    isOutsideRange(spline, offset + 1, bounds.minY, bounds.maxY);
 
 /** Returns finite control points. A closed spline ends with the segment back to its start. */
 export const decodeSpline = (
@@ -61,6 +81,17 @@ export const evaluateCubic = (
     const s = 1 - t;
     return s * s * (s * p0 + 3 * t * p1) + t * t * (3 * s * p2 + t * p3);
 };
+
+export const getSegmentPoint = (spline: Spline, offset: number, t: number): Point => ({
+    x: evaluateCubic(spline[offset], spline[offset + 2], spline[offset + 4], spline[offset + 6], t),
+    y: evaluateCubic(
+        spline[offset + 1],
+        spline[offset + 3],
+        spline[offset + 5],
+        spline[offset + 7],
+        t,
+    ),
+});
 
 /** Returns the exact range of the x (`axis` 0) or y (`axis` 1) coordinate. */
 const getAxisRange = (spline: Spline, axis: 0 | 1): { min: number; max: number } => {
@@ -126,19 +157,18 @@ export const flattenSegment = (
     tolerance: number,
     polyline: number[],
 ): void => {
-    const x0 = spline[offset];
-    const y0 = spline[offset + 1];
-    const x2 = spline[offset + 4];
-    const y2 = spline[offset + 5];
     const x3 = spline[offset + 6];
     const y3 = spline[offset + 7];
-    const cx = 3 * (spline[offset + 2] - x0);
-    const cy = 3 * (spline[offset + 3] - y0);
-    const isStraight = cx === 0 && cy === 0 && x2 === x3 && y2 === y3;
-    const stepCount = isStraight ? 1 : countFlatteningSteps(spline, offset, tolerance);
+    const stepCount = isSegmentStraight(spline, offset)
+        ? 1
+        : countFlatteningSteps(spline, offset, tolerance);
     if (stepCount > 1) {
-        const bx = 3 * (x2 - x0) - 2 * cx;
-        const by = 3 * (y2 - y0) - 2 * cy;
+        const x0 = spline[offset];
+        const y0 = spline[offset + 1];
+        const cx = 3 * (spline[offset + 2] - x0);
+        const cy = 3 * (spline[offset + 3] - y0);
+        const bx = 3 * (spline[offset + 4] - x0) - 2 * cx;
+        const by = 3 * (spline[offset + 5] - y0) - 2 * cy;
         const ax = x3 - x0 - cx - bx;
         const ay = y3 - y0 - cy - by;
         for (let step = 1; step < stepCount; step++) {

@@ -1,0 +1,77 @@
+import { MAX_STROKE_WIDTH, MIN_OPACITY, MIN_STROKE_WIDTH } from '@/engine/constants';
+import { isLayerEditable } from '@/engine/document/layers';
+import type { Layer } from '@/engine/document/types';
+import type { EditorState, Overlay, PathStyle, RefusalReason, View } from '@/engine/editor/types';
+import { clampNumber, roundNumber } from '@/engine/geometry/numbers';
+
+export const EMPTY_OVERLAY: Overlay = {
+    hiddenPathIds: new Set(),
+    previewPaths: [],
+    drag: null,
+    activeStroke: null,
+    lasso: null,
+    selectionBox: null,
+    anchors: [],
+    anchorHandles: [],
+    eraser: null,
+    colorSample: null,
+};
+
+export const DEFAULT_STYLE: PathStyle = {
+    strokeColor: '#000000',
+    fillColor: null,
+    strokeWidth: 4,
+    opacity: 1,
+};
+
+export const getLayerRefusal = (
+    layers: readonly Layer[],
+    layerId: string,
+): RefusalReason | null => {
+    const layer = layers.find(({ id }) => id === layerId);
+    if (layer?.locked) return 'layer_locked';
+    return layer?.visible ? null : 'layer_hidden';
+};
+
+export const getDrawRefusal = (
+    layers: readonly Layer[],
+    { isReadOnly, activeLayerId }: Pick<EditorState, 'isReadOnly' | 'activeLayerId'>,
+): RefusalReason | null => (isReadOnly ? 'read_only' : getLayerRefusal(layers, activeLayerId));
+
+export const getDefaultLayerId = (layers: readonly Layer[]): string =>
+    (layers.find(isLayerEditable) ?? layers[0]).id;
+
+export const createInitialState = (layers: readonly Layer[]): EditorState => ({
+    tool: 'pen',
+    drawingTool: 'pen',
+    style: DEFAULT_STYLE,
+    eraserMode: 'split',
+    eraserSize: 24,
+    shapeKind: 'rectangle',
+    activeLayerId: getDefaultLayerId(layers),
+    selection: null,
+    selectedAnchor: null,
+    canUndo: false,
+    canRedo: false,
+    isReadOnly: false,
+    drawRefusal: getLayerRefusal(layers, getDefaultLayerId(layers)),
+});
+
+/** Applies `changes` to `base`, in the ranges and the notation that the server accepts. */
+export const mergeStyle = (base: PathStyle, changes: Partial<PathStyle>): PathStyle => {
+    const {
+        strokeColor = base.strokeColor,
+        fillColor = base.fillColor,
+        strokeWidth = base.strokeWidth,
+        opacity = base.opacity,
+    } = changes;
+    return {
+        strokeColor: strokeColor.toUpperCase(),
+        fillColor: fillColor && fillColor.toUpperCase(),
+        strokeWidth: roundNumber(clampNumber(strokeWidth, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH), 2),
+        opacity: roundNumber(clampNumber(opacity, MIN_OPACITY, 1), 2),
+    };
+};
+
+/** Returns the direction of the screen's x axis on the canvas, in radians. */
+export const getScreenAngle = (view: View): number => (-view.rotationDeg * Math.PI) / 180;

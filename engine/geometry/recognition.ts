@@ -1,0 +1,106 @@
+import { getBoundsCenter, getPointsBounds } from '@/engine/geometry/bounds';
+import { resamplePolyline } from '@/engine/geometry/polyline';
+import type { Shape } from '@/engine/geometry/shapes';
+import { createRotation, transformPoint } from '@/engine/geometry/transform';
+import type { Point, Polyline } from '@/engine/geometry/types';
+import {
+    addVectors,
+    getDistance,
+    getLength,
+    getSegmentDistance,
+    subtractVectors,
+} from '@/engine/geometry/vectors';
+
+/** The bounding box of a stroke in a frame turned by `angle`, and its points about the centre. */
+type OrientedBox = Readonly<{ angle: number; center: Point; radii: Point; offsets: Point[] }>;
+
+const POINT_COUNT = 48;
+const ANGLE_STEP_COUNT = 45;
+const QUARTER_TURN = Math.PI / 2;
+
+/** The largest deviation from a line, as a fraction of its length. */
+const MAX_LINE_ERROR = 0.07;
+/** The largest mean deviation from an outline, as a fraction of its mean radius. */
+const MAX_OUTLINE_ERROR = 0.1;
+/** The largest gap between a closed stroke's start and its last part, relative to its diagonal. */
+const MAX_GAP_RATIO = 0.2;
+/** A box within this angle of the screen's axes is aligned with them. */
+const ALIGNMENT_ANGLE = (9 * Math.PI) / 180;
+/** Radii within this ratio of each other become equal, which gives a circle or a square. */
+const EQUAL_RADII_RATIO = 1.12;
+
+const getMean = (values: number[]): number =>
+    values.reduce((sum, value) => sum + value, 0) / values.length;
+
+const measureBox = (points: Point[], angle: number): OrientedBox => {
+    const toFrame = createRotation(-angle);
+    const framePoints = points.map((point) => transformPoint(toFrame, point));
+    const bounds = getPointsBounds(framePoints);
+    const center = getBoundsCenter(bounds);
+    const radii = { x: bounds.maxX - center.x, y: bounds.maxY - center.y };
+    return {
+        angle,
+        center,
+        radii,
+        offsets: framePoints.map((point) => subtractVectors(point, center)),
+    };
+};
+
+const findSmallestBox = (points: Point[], screenAngle: number): OrientedBox =>
+    Array.from({ length: ANGLE_STEP_COUNT }, (_, step) =>
+        measureBox(points, screenAngle + (step / ANGLE_STEP_COUNT - 0.5) * QUARTER_TURN),
+    ).reduce((smallest, box) =>
+        box.radii.x * box.radii.y < smallest.radii.x * smallest.radii.y ? box : smallest,
+    );
+
+const getRectangleError = ({ offsets, radii }: OrientedBox): number =>
+    getMean(offsets.map(({ x, y }) => Math.min(radii.x - Math.abs(x), radii.y - Math.abs(y))));
+
+/** Estimates each distance as the ellipse's implicit function divided by its gradient. */
+const getEllipseError = ({ offsets, radii }: OrientedBox): number =>
+    getMean(
+        offsets.map(({ x, y }) => {
+            const level = Math.hypot(x / radii.x, y / radii.y);
+            return (Math.abs(level - 1) * level) / Math.hypot(x / radii.x ** 2, y / radii.y ** 2);
+        }),
+    );
+
+const recognizeClosedShape = (points: Point[], screenAngle: number): Shape | null => {
+    const smallestBox = findSmallestBox(points, screenAngle);
+    const gap = Math.min(
+        ...points.slice(-POINT_COUNT / 4).map((point) => getDistance(point, points[0])),
+    );
+    if (gap > MAX_GAP_RATIO * 2 * getLength(smallestBox.radii)) return null;
+
+    const rectangleError = getRectangleError(smallestBox);
+    const ellipseError = getEllipseError(smallestBox);
+    const meanRadius = Math.sqrt(smallestBox.radii.x * smallestBox.radii.y);
+    const isMatch = Math.min(rectangleError, ellipseError) < MAX_OUTLINE_ERROR * meanRadius;
+    if (!isMatch) return null;
+
+    const isAligned = Math.abs(smallestBox.angle - screenAngle) < ALIGNMENT_ANGLE;
+    const { angle, center, radii } = isAligned ? measureBox(points, screenAngle) : smallestBox;
+    const hasEqualRadii = Math.max(radii.x / radii.y, radii.y / radii.x) < EQUAL_RADII_RATIO;
+    const cornerOffset = hasEqualRadii ? { x: meanRadius, y: meanRadius } : radii;
+    const toCanvas = createRotation(angle);
+    return {
+        kind: rectangleError < ellipseError ? 'rectangle' : 'ellipse',
+        start: transformPoint(toCanvas, subtractVectors(center, cornerOffset)),
+        end: transformPoint(toCanvas, addVectors(center, cornerOffset)),
+        angle,
+    };
+};
+
+/**
+ * Returns the line, rectangle or ellipse that a freehand stroke approximates, or null.
+ * `screenAngle` is the direction of the screen's x axis on the canvas.
+ */
+export const recognizeShape = (stroke: Polyline, screenAngle: number): Shape | null => {
+    const points = resamplePolyline(stroke, POINT_COUNT);
+    const start = points[0];
+    const end = points[POINT_COUNT - 1];
+    const lineError = Math.max(...points.map((point) => getSegmentDistance(point, start, end)));
+    return lineError < MAX_LINE_ERROR * getDistance(start, end)
+        ? { kind: 'line', start, end, angle: screenAngle }
+        : recognizeClosedShape(points, screenAngle);
+};

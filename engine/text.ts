@@ -1,0 +1,5 @@
+/** White space, control characters, lone surrogates, and the two non-characters that XML forbids. */
+const SEPARATOR_PATTERN = /[\s\0-\x1F\x7F-\x9F\uD800-\uDFFF\uFFFE\uFFFF]+/gu;
+
+/** Returns `text` as one trimmed line of characters that XML, JSON and PostgreSQL all accept. */
+export const normalizeText = (text: string): string => text.replace(SEPARATOR_PATTERN, ' ').trim();
