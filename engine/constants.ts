@@ -3,6 +3,8 @@ import type { Bounds } from '@/engine/geometry/types';
 export const CANVAS_SIZE = 100_000;
 export const CANVAS_BOUNDS: Bounds = { minX: 0, minY: 0, maxX: CANVAS_SIZE, maxY: CANVAS_SIZE };
 export const CANVAS_COLOR = '#FFFFFF';
+/** Stands for an image that is too small to decode, or whose file is missing. */
+export const IMAGE_PLACEHOLDER_COLOR = '#D0D4DC';
 
 export const LAYER_COUNT = 5;
 /** In code points. */

@@ -1,5 +1,6 @@
 import { applyLayerEdit } from '@/engine/document/layers';
 import { createSpatialIndex } from '@/engine/document/spatialIndex';
+import { compareStackOrder } from '@/engine/document/stacking';
 import type {
     DocumentChange,
     Edit,
@@ -68,6 +69,8 @@ export const createDocument = (initialLayers: readonly Layer[]): MutableDocument
         getPath: (pathId) => paths.get(pathId),
         getPathCount: () => paths.size,
         getPaths: () => paths.values(),
+        getLayerPaths: spatialIndex.getLayerPaths,
+        getLayerBounds: spatialIndex.getLayerBounds,
         searchPaths: spatialIndex.searchPaths,
         hasVisiblePath: (bounds) =>
             layers.some((layer) => layer.visible && spatialIndex.hasPath(layer.id, bounds)),
@@ -75,7 +78,7 @@ export const createDocument = (initialLayers: readonly Layer[]): MutableDocument
             const layerIndexes = Object.fromEntries(layers.map(({ id, index }) => [id, index]));
             return unsortedPaths.sort((first, second) =>
                 first.layerId === second.layerId
-                    ? first.z - second.z || (first.id < second.id ? -1 : 1)
+                    ? compareStackOrder(first, second)
                     : layerIndexes[first.layerId] - layerIndexes[second.layerId],
             );
         },

@@ -4,7 +4,12 @@ import { TOUCH_RADIUS } from '@/engine/constants';
 import { getLayerIds } from '@/engine/document/layers';
 import { getPathSpline } from '@/engine/document/paths';
 import type { Layer, PathRecord, ReadonlyDocument } from '@/engine/document/types';
-import { getBoundsCenter, getCircleBounds, getPointsBounds } from '@/engine/geometry/bounds';
+import {
+    getBoundsCenter,
+    getBoundsExtent,
+    getCircleBounds,
+    getPointsBounds,
+} from '@/engine/geometry/bounds';
 import { resamplePolyline } from '@/engine/geometry/polyline';
 import { getSplineDistance, isPointInFill } from '@/engine/geometry/proximity';
 import { flattenSpline } from '@/engine/geometry/spline';
@@ -84,8 +89,8 @@ export const findPathsInLasso = (
     return searchLayers(document, getPointsBounds(lasso), isIncluded).filter((path) => {
         const { bounds } = path;
         if (!pathsNearOutline.has(path)) return isInside(getBoundsCenter(bounds));
-        const size = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-        const polyline = flattenSpline(getPathSpline(path), size * LASSO_TOLERANCE_RATIO);
+        const tolerance = getBoundsExtent(bounds) * LASSO_TOLERANCE_RATIO;
+        const polyline = flattenSpline(getPathSpline(path), tolerance);
         const insideCount = resamplePolyline(polyline, LASSO_POINT_COUNT).filter(isInside).length;
         return insideCount > LASSO_POINT_COUNT / 2;
     });

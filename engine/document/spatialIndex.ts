@@ -1,11 +1,13 @@
 import RBush from 'rbush';
 
+import { getPathsBounds } from '@/engine/document/paths';
 import type { PathChange, PathRecord } from '@/engine/document/types';
-import { EMPTY_BOUNDS } from '@/engine/geometry/bounds';
+import { EMPTY_BOUNDS, getBoundsCenter, transformBounds } from '@/engine/geometry/bounds';
+import { createScaling } from '@/engine/geometry/transform';
 import type { Bounds } from '@/engine/geometry/types';
 
-/** A bulk load adds one subtree, which makes searches slower when it is small and scattered. */
 const MIN_BULK_LOAD_COUNT = 24;
+const SAMPLE_SCALE = 1 / 4;
 
 class PathTree extends RBush<PathRecord> {
     override toBBox(path: PathRecord): Bounds {
@@ -25,7 +27,20 @@ export type SpatialIndex = {
     applyChanges(changes: readonly PathChange[]): void;
     searchPaths(bounds: Bounds): PathRecord[];
     hasPath(layerId: string, bounds: Bounds): boolean;
+    getLayerPaths(layerId: string): PathRecord[];
     getLayerBounds(layerId: string): Bounds;
+};
+
+/**
+ * A bulk load is several times faster than single inserts, but it adds one subtree, which every
+ * search and removal in its area must then visit. It suits paths that outnumber those already in
+ * their area; a sample from the middle of the area estimates that number.
+ */
+const canBulkLoad = (tree: PathTree, paths: PathRecord[]): boolean => {
+    if (paths.length < MIN_BULK_LOAD_COUNT) return false;
+    const bounds = getPathsBounds(paths);
+    const scaling = createScaling(SAMPLE_SCALE, SAMPLE_SCALE, getBoundsCenter(bounds));
+    return tree.search(transformBounds(scaling, bounds)).length <= paths.length * SAMPLE_SCALE ** 2;
 };
 
 /** Keeps one R-tree per layer, so that a layer's bounds are those of its root node. */
@@ -35,7 +50,7 @@ export const createSpatialIndex = (): SpatialIndex => {
     const insertPaths = (paths: PathRecord[], layerId: string): void => {
         const tree = trees.get(layerId) ?? new PathTree();
         trees.set(layerId, tree);
-        if (paths.length >= MIN_BULK_LOAD_COUNT) tree.load(paths);
+        if (canBulkLoad(tree, paths)) tree.load(paths);
         else paths.forEach((path) => tree.insert(path));
     };
 
@@ -59,6 +74,10 @@ export const createSpatialIndex = (): SpatialIndex => {
             return paths;
         },
         hasPath: (layerId, bounds) => trees.get(layerId)?.collides(bounds) ?? false,
-        getLayerBounds: (layerId) => trees.get(layerId)?.toJSON() ?? EMPTY_BOUNDS,
+        getLayerPaths: (layerId) => trees.get(layerId)?.all() ?? [],
+        getLayerBounds: (layerId) => {
+            const { minX, minY, maxX, maxY }: Bounds = trees.get(layerId)?.toJSON() ?? EMPTY_BOUNDS;
+            return { minX, minY, maxX, maxY };
+        },
     };
 };

@@ -1,4 +1,4 @@
-import type { ReadonlyDocument } from '@/engine/document/types';
+import type { PathRecord, ReadonlyDocument } from '@/engine/document/types';
 import { clampNumber, roundNumber } from '@/engine/geometry/numbers';
 
 export type StackSide = 'front' | 'back';
@@ -7,6 +7,10 @@ const Z_DECIMALS = 4;
 const MIN_Z_STEP = 0.001;
 /** Above this magnitude, which another client can send, a step is relative so that it registers. */
 const LARGE_Z = 1e9;
+
+/** Orders two different paths of one layer from the bottom up. */
+export const compareStackOrder = (first: PathRecord, second: PathRecord): number =>
+    first.z - second.z || (first.id < second.id ? -1 : 1);
 
 /**
  * Returns a function that gives each call a `z` further to `side` of a layer than the last. Steps

@@ -65,6 +65,10 @@ export type ReadonlyDocument = {
     getPathCount(): number;
     /** Returns every path, in no particular order. */
     getPaths(): Iterable<PathRecord>;
+    /** Returns the paths of one layer, with nearby paths close together. */
+    getLayerPaths(layerId: string): PathRecord[];
+    /** Returns `EMPTY_BOUNDS` for a layer without paths. */
+    getLayerBounds(layerId: string): Bounds;
     /** Returns the paths of all layers whose bounds intersect `bounds`, in no particular order. */
     searchPaths(bounds: Bounds): PathRecord[];
     /** Returns whether the bounds of a path on a visible layer intersect `bounds`. */

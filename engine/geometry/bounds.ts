@@ -67,6 +67,13 @@ export const getBoundsCenter = (bounds: Bounds): Point => ({
     y: (bounds.minY + bounds.maxY) / 2,
 });
 
+/** Returns the length of the longer side. */
+export const getBoundsExtent = (bounds: Bounds): number =>
+    Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+
+export const getBoundsArea = (bounds: Bounds): number =>
+    (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
+
 /** Returns the corners clockwise from the top left. */
 export const getBoundsCorners = ({ minX, minY, maxX, maxY }: Bounds): Point[] => [
     { x: minX, y: minY },

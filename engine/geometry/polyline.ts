@@ -1,3 +1,5 @@
+import simplify from 'simplify-js';
+
 import type { Point, Polyline } from '@/engine/geometry/types';
 
 const getArcLengths = (polyline: Polyline): number[] => {
@@ -32,4 +34,14 @@ export const resamplePolyline = (polyline: Polyline, pointCount: number): Point[
         });
     }
     return points;
+};
+
+export const simplifyPolyline = (polyline: Polyline, tolerance: number): Polyline => {
+    const points: Point[] = [];
+    for (let index = 0; index < polyline.length; index += 2) {
+        points.push({ x: polyline[index], y: polyline[index + 1] });
+    }
+    const simplifiedPolyline: number[] = [];
+    simplify(points, tolerance, true).forEach(({ x, y }) => simplifiedPolyline.push(x, y));
+    return simplifiedPolyline;
 };
