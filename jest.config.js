@@ -24,7 +24,10 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/(bench|server|dist|android|ios)/'],
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+        `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+        '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+    ],
 };
 
 const nodeOptions = {
@@ -42,7 +45,30 @@ const nodeOptions = {
     },
 };
 
+const createPhoneProject = (platform) => {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+
+    return {
+        ...sharedOptions,
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        resolver: 'react-native-reanimated/jest/resolver',
+        transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+        moduleNameMapper: {
+            '\\.svg$': '<rootDir>/testing/SvgFile.tsx',
+            ...sharedOptions.moduleNameMapper,
+        },
+        setupFiles: ['<rootDir>/testing/hermesGlobals.ts'],
+        setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+        testMatch: [
+            '<rootDir>/{components,context,dev,hooks,services,sheets,testing}/**/*.test.{ts,tsx}',
+        ],
+    };
+};
+
 module.exports = {
+    // The first test of a file waits while Babel transforms the screens that it loads.
+    testTimeout: 180_000,
     projects: [
         {
             ...nodeOptions,

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import {
+    Pressable,
+    StyleSheet,
+    type PressableProps,
+    type StyleProp,
+    type ViewStyle,
+} from 'react-native';
+
+import { opacities, sizes } from '@/util/theme';
+
+type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
+    /** What a screen reader announces. */
+    label: string;
+    isDisabled?: boolean;
+    style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control: a label, a role, press feedback and a 44-point target. */
+const Touchable = ({
+    label,
+    isDisabled = false,
+    role = 'button',
+    style,
+    ...pressableProps
+}: TouchableProps): ReactElement => (
+    <Pressable
+        role={role}
+        aria-label={label}
+        disabled={isDisabled}
+        style={({ pressed }) => [
+            styles.target,
+            style,
+            pressed && styles.pressed,
+            isDisabled && styles.disabled,
+        ]}
+        {...pressableProps}
+    />
+);
+
+export default Touchable;
+
+const styles = StyleSheet.create({
+    target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+    pressed: { opacity: opacities.pressed },
+    disabled: { opacity: opacities.disabled },
+});

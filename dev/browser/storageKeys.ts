@@ -1,0 +1,4 @@
+/** The `localStorage` keys through which the end-to-end tests set up the browser preview. */
+export const API_URL_KEY = 'lineflock.apiUrl';
+/** Holds `{token, user}` as JSON. The preview signs that user in once, at its next start. */
+export const INITIAL_SESSION_KEY = 'lineflock.initialSession';

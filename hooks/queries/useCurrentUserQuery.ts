@@ -1,0 +1,22 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getCurrentUser } from '@/api/queries/getCurrentUser';
+import type { Schemas } from '@/api/types';
+import { useAuth } from '@/hooks/useAuth';
+import { useRuntime } from '@/hooks/useRuntime';
+
+/** Keeps the user of `useAuth` current: at launch, on foreground and after a reconnection. */
+export const useCurrentUserQuery = (): UseQueryResult<Schemas['User']> => {
+    const { api, auth } = useRuntime();
+    const { status, user } = useAuth();
+
+    return useQuery({
+        queryKey: ['currentUser', user?.id],
+        enabled: status === 'signedIn' || status === 'suspended',
+        queryFn: async () => {
+            const currentUser = await getCurrentUser(api);
+            await auth.updateUser(currentUser);
+            return currentUser;
+        },
+    });
+};

@@ -1,0 +1,14 @@
+import { NetworkError } from '@/api/errors';
+import { ServerError } from '@/sync/serverError';
+import { messages, type MessageId } from '@/util/messages';
+
+const isMessageId = (id: string): id is MessageId => id in messages;
+
+/** Returns the user's message for any thrown value. A server's `code` maps to `error.<code>`. */
+export const getErrorMessageId = (error: unknown): MessageId => {
+    if (error instanceof NetworkError) return 'error.network';
+    if (!(error instanceof ServerError)) return 'error.unknown';
+
+    const id = `error.${error.code}`;
+    return isMessageId(id) ? id : 'error.unknown';
+};
