@@ -1,0 +1,75 @@
+"""Removes a participant and appends the operations that undo their changes."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from lineflock.accounts.models import User
+from lineflock.database import call_after_commit, db, get_current_time
+from lineflock.drawings.access import check_access
+from lineflock.drawings.models import Drawing, ParticipantStatus, Role
+from lineflock.errors import ApiError
+from lineflock.moderation.models import Revert
+from lineflock.moderation.revert_edits import Edit, find_layer_edits, find_path_edits
+from lineflock.moderation.schemas import RevertResult
+from lineflock.operations.log_writer import LogWriter, broadcast_operations
+from lineflock.operations.schemas import parse_operation
+from lineflock.operations.storage import OperationRow
+from lineflock.participants.services import end_participation, load_participant
+
+
+class RevertWriter:
+    """Appends batches of edits as one change set of the owner, even past the path limit."""
+
+    def __init__(self, drawing: Drawing, owner: User) -> None:
+        self._drawing = drawing
+        self._owner = owner
+        self._header = {
+            "drawingId": drawing.id,
+            "changeSetId": uuid4(),
+            "clientTime": get_current_time(),
+        }
+        self.last_rows: list[OperationRow] = []
+
+    def append_edits(self, edits: list[Edit]) -> list[Edit]:
+        """Append `edits`, and return those that the log rejects."""
+        operations = [parse_operation({"id": uuid4(), **self._header, **edit}) for edit in edits]
+        writer = LogWriter(self._drawing, operations, has_path_limit=False)
+        rejected_edits = []
+        for edit, operation in zip(edits, operations, strict=True):
+            try:
+                writer.append(self._owner, operation)
+            except ApiError:
+                rejected_edits.append(edit)
+        self.last_rows = writer.write_rows() or self.last_rows
+        return rejected_edits
+
+
+def revert_participant(owner: User, drawing_id: UUID, user_id: UUID) -> RevertResult:
+    drawing = check_access(owner, drawing_id, Role.OWNER, lock=True).drawing
+    end_participation(drawing, load_participant(drawing, user_id), ParticipantStatus.REMOVED)
+    revert = Revert(
+        drawing_id=drawing.id,
+        user_id=user_id,
+        sequence_number=drawing.sequence_number,
+        end_sequence_number=drawing.sequence_number,
+    )
+    db.session.add(revert)
+    reverts = db.session.scalars(select(Revert).where(Revert.drawing_id == drawing.id)).all()
+
+    writer = RevertWriter(drawing, owner)
+    rejected_edits = writer.append_edits(find_layer_edits(drawing, reverts))
+    for edits in find_path_edits(drawing, user_id, reverts):
+        rejected_edits += writer.append_edits(edits)
+    # Deleting the participant's images may have made room for ones that the image limit rejected.
+    rejected_edits = writer.append_edits(rejected_edits)
+    revert.end_sequence_number = drawing.sequence_number
+
+    # Clients fetch the gap before the last batch in pages.
+    if writer.last_rows:
+        call_after_commit(broadcast_operations, drawing.id, writer.last_rows)
+    return RevertResult(
+        operation_count=revert.end_sequence_number - revert.sequence_number,
+        skipped_count=len(rejected_edits),
+        sequence_number=drawing.sequence_number,
+    )
