@@ -1,3 +1,5 @@
+import type { DrawingApi, RealtimeConnection } from '@/sync/protocol/types';
+
 /** The subset of async-storage that the app uses. `setMany` is one transaction. */
 export type KeyValueStorage = {
     getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -38,4 +40,18 @@ export type ImageTransfer = {
     uploadImage(drawingId: string, path: string, onProgress?: ProgressListener): Promise<string>;
     /** Creates `path` only when the download is complete. */
     downloadImage(imageUrl: string, path: string): Promise<void>;
+};
+
+export type StoragePorts = {
+    storage: KeyValueStorage;
+    files: FileStorage;
+    clock: Clock;
+    /** Returns a random UUID. */
+    generateId: () => string;
+};
+
+export type SyncPorts = StoragePorts & {
+    api: DrawingApi;
+    imageTransfer: ImageTransfer;
+    realtime: RealtimeConnection;
 };

@@ -53,9 +53,14 @@ export type DrawingSession = {
     images: DrawingImages;
     /** Applies the edits to the document before it returns, then persists and sends them. */
     commitChangeSet(changeSet: ChangeSet): void;
-    /** Resolves when every path is in the document. Rejects when it is unreadable or missing. */
+    /** Reports each change set that has failed, after its edits have left the document. */
+    subscribeToRejections(listener: (changeSetId: string) => void): () => void;
+    /**
+     * Resolves when every path is in the document and, if the server is reachable, up to date.
+     * Rejects when the drawing is unreadable or missing, or cannot be downloaded.
+     */
     waitUntilLoaded(): Promise<ReadonlyDocument>;
-    /** Resolves when every committed change set is in storage. */
+    /** Resolves when every committed change set is in storage. Rejects when the write fails. */
     waitUntilPersisted(): Promise<void>;
     /** Repeats a failed read, local write, connection attempt or request at once. */
     retry(): void;

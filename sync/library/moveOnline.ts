@@ -1,0 +1,159 @@
+import type { Catalog } from '@/sync/library/catalog';
+import { type LibraryContext, requireUserId } from '@/sync/library/context';
+import type { LocalDrawing } from '@/sync/library/localDrawing';
+import { createMoveTransfer } from '@/sync/library/moveTransfer';
+import { getImageUrls } from '@/sync/library/newDrawing';
+import type { MoveStatus } from '@/sync/library/types';
+import { isFinalError } from '@/sync/protocol/errors';
+import { ignoreError } from '@/sync/scheduling/tasks';
+import { ServerError } from '@/sync/serverError';
+import type { SessionRegistry } from '@/sync/session/sessionRegistry';
+import type { LoadedDrawing, SharedSession } from '@/sync/session/sharedSession';
+import { INITIAL_POSITION, type MoveState } from '@/sync/storage/head';
+
+export const FREE_IMAGE_LIMIT = 3;
+
+export type Mover = {
+    /** `imageLimit` is checked before anything is sent. The server enforces it in any case. */
+    moveOnline(drawingId: string, imageLimit: number): Promise<string>;
+    /** Resumes the current user's interrupted moves, except those that the server has refused. */
+    resumeMoves(): void;
+    cancelMove(drawing: LocalDrawing): void;
+    /** Resolves when no request of the drawing's move is in flight. */
+    waitUntilStopped(drawingId: string): Promise<void>;
+    getMoveStatus(drawing: LocalDrawing): MoveStatus | null;
+};
+
+const checkImageLimit = ({ content }: LoadedDrawing, imageLimit: number): void => {
+    const imageCount = getImageUrls([...content.document.getPaths()]).length;
+    if (imageCount <= imageLimit) return;
+    const message = `The drawing has ${imageCount} images, and the limit is ${imageLimit}`;
+    throw new ServerError({ status: 402, code: 'image_limit_exceeded', message });
+};
+
+export const createMover = (
+    context: LibraryContext,
+    catalog: Catalog,
+    sessions: SessionRegistry,
+): Mover => {
+    const { realtime, generateId } = context.ports;
+    const runsByDrawingId = new Map<string, Promise<string>>();
+    const errorCodesByDrawingId = new Map<string, string>();
+
+    const cancelMove = ({ stored }: LocalDrawing): void => {
+        const { move, cancelledTargetIds } = stored.getMetadata();
+        if (!move) return;
+        // A target that is already on Home is complete, and the user may have edited it.
+        const targetIds = catalog.findDrawing(move.targetDrawingId) ? [] : [move.targetDrawingId];
+        stored.updateMetadata({
+            move: null,
+            cancelledTargetIds: [...cancelledTargetIds, ...targetIds],
+        });
+    };
+
+    const beginMove = ({ drawing, content }: LoadedDrawing): MoveState => {
+        const userId = requireUserId(context);
+        const previousMove = drawing.stored.getMetadata().move;
+        if (previousMove?.userId === userId) return previousMove;
+
+        cancelMove(drawing);
+        const move: MoveState = {
+            userId,
+            targetDrawingId: generateId(),
+            imageUrls: {},
+            pathCount: content.document.getPathCount(),
+            committedCount: 0,
+            position: INITIAL_POSITION,
+        };
+        drawing.stored.updateMetadata({ move });
+        return move;
+    };
+
+    /** Right after a sign-in, the first connection attempt is still running. */
+    const waitForConnection = (): Promise<void> =>
+        new Promise((resolve, reject) => {
+            const checkStatus = (): void => {
+                const { isConnected, failureCount } = realtime.status.getState();
+                if (!isConnected && failureCount === 0) return;
+                unsubscribe();
+                if (isConnected) resolve();
+                else reject(new Error('Move online needs a connection'));
+            };
+            const unsubscribe = realtime.status.subscribe(checkStatus);
+            checkStatus();
+        });
+
+    const runMove = async (shared: SharedSession, imageLimit: number): Promise<string> => {
+        requireUserId(context);
+        const original = await shared.waitForLoadedDrawing();
+        checkImageLimit(original, imageLimit);
+        await waitForConnection();
+
+        const move = beginMove(original);
+        const transfer = createMoveTransfer(context, catalog, original.drawing, move);
+        await original.drawing.stored.flush();
+        try {
+            await transfer.createTarget();
+        } catch (error) {
+            if (isFinalError(error)) cancelMove(original.drawing);
+            throw error;
+        }
+
+        const paths = await original.content.listConfirmedPaths();
+        await transfer.sendPaths(paths);
+        await transfer.storeTarget(paths);
+        shared.setMovedToDrawingId(move.targetDrawingId);
+        await catalog.removeDrawing(original.drawing);
+        return move.targetDrawingId;
+    };
+
+    const reportStatusChange = (drawingId: string): void => {
+        const drawing = catalog.findDrawing(drawingId);
+        if (drawing) catalog.drawingChanges.emit(drawing);
+    };
+
+    const moveOnline: Mover['moveOnline'] = async (drawingId, imageLimit) => {
+        const currentRun = runsByDrawingId.get(drawingId);
+        if (currentRun) return currentRun;
+
+        const run = sessions.runWithSession(drawingId, (shared) => runMove(shared, imageLimit));
+        runsByDrawingId.set(drawingId, run);
+        errorCodesByDrawingId.delete(drawingId);
+        reportStatusChange(drawingId);
+        try {
+            return await run;
+        } catch (error) {
+            if (isFinalError(error)) errorCodesByDrawingId.set(drawingId, error.code);
+            throw error;
+        } finally {
+            runsByDrawingId.delete(drawingId);
+            reportStatusChange(drawingId);
+        }
+    };
+
+    return {
+        moveOnline,
+        resumeMoves: () =>
+            catalog.getDrawingsOf(null).forEach(({ stored }) => {
+                const { drawingId } = stored.location;
+                const isOwnMove = stored.getMetadata().move?.userId === context.getUserId();
+                if (isOwnMove && !errorCodesByDrawingId.has(drawingId)) {
+                    moveOnline(drawingId, Infinity).catch(ignoreError);
+                }
+            }),
+        cancelMove,
+        waitUntilStopped: async (drawingId) => {
+            await runsByDrawingId.get(drawingId)?.catch(ignoreError);
+        },
+        getMoveStatus: ({ stored }) => {
+            const { drawingId } = stored.location;
+            const { move } = stored.getMetadata();
+            if (!move) return null;
+            return {
+                progress: move.committedCount / Math.max(move.pathCount, 1),
+                isRunning: runsByDrawingId.has(drawingId),
+                errorCode: errorCodesByDrawingId.get(drawingId) ?? null,
+            };
+        },
+    };
+};

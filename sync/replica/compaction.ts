@@ -1,0 +1,69 @@
+import type { StoragePorts } from '@/sync/ports';
+import type { ReplicaState } from '@/sync/replica/replicaState';
+import { coalesceTask, ignoreError } from '@/sync/scheduling/tasks';
+import { type Chunk, writeSnapshot } from '@/sync/storage/snapshot';
+import type { StoredDrawing } from '@/sync/storage/storedDrawing';
+
+export const COMPACTION_ENTRY_COUNT = 500;
+
+export type Compactor = {
+    /** Moves the overlay into the snapshot and leaves only the queue in the log. */
+    compact(): Promise<void>;
+    /** Never rejects: after a failure the log stays valid, and grows until the next attempt. */
+    compactIfDue(): Promise<void>;
+};
+
+/** `snapshot.chunks` must hold every chunk of the drawing, and is replaced by each compaction. */
+export const createCompactor = (
+    ports: StoragePorts,
+    stored: StoredDrawing,
+    state: ReplicaState,
+    snapshot: { chunks: readonly Chunk[] },
+): Compactor => {
+    let entryCountAtLastAttempt = 0;
+
+    const switchSnapshot = async (): Promise<void> => {
+        // Edits continue while the chunks are written, and stay in the overlay.
+        const changes = new Map(state.overlay);
+        const { chunks, manifestIds } = await writeSnapshot(
+            ports,
+            stored,
+            snapshot.chunks,
+            changes,
+        );
+        snapshot.chunks = chunks;
+        changes.forEach((record, pathId) => {
+            if (state.overlay.get(pathId) === record) state.overlay.delete(pathId);
+        });
+        stored.replaceLog(state.createCheckpoint(), { manifestIds });
+        entryCountAtLastAttempt = 0;
+    };
+
+    const getReclaimableCount = (): number =>
+        state.getEntryCount() - state.queue.size - state.getFailedCount();
+
+    const compact = coalesceTask(async () => {
+        if (getReclaimableCount() === 0) return;
+        try {
+            await switchSnapshot();
+        } finally {
+            const chunkIds = snapshot.chunks.map((chunk) => chunk.descriptor.id);
+            await stored.removeStaleRows(
+                new Set(chunkIds.concat(stored.getMetadata().manifestIds)),
+            );
+        }
+    });
+
+    return {
+        compact,
+        compactIfDue: async () => {
+            // A compaction writes the queue again, so a long queue postpones it.
+            const isDue =
+                getReclaimableCount() >= Math.max(COMPACTION_ENTRY_COUNT, state.queue.size) &&
+                state.getEntryCount() >= entryCountAtLastAttempt + COMPACTION_ENTRY_COUNT;
+            if (!isDue) return;
+            entryCountAtLastAttempt = state.getEntryCount();
+            await compact().catch(ignoreError);
+        },
+    };
+};
