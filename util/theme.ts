@@ -26,6 +26,9 @@ export const colors = {
     secondaryText: '#A4A4A4',
     darkText: '#000000',
     canvas: '#FFFFFF',
+    /** An area of the canvas whose content is not drawn yet. */
+    canvasPending: '#EEF0F4',
+    canvasHighlight: '#356AF01F',
 } as const;
 
 export const accents = {
@@ -54,6 +57,17 @@ export const sizes = {
     /** Forms and row groups stop growing at this width on a tablet. */
     maxContentWidth: 640,
     thumbnailAspectRatio: 4 / 3,
+} as const;
+
+/** Controls that are drawn on the canvas. */
+export const canvasSizes = {
+    guideLine: 1.5,
+    knob: 12,
+    largeKnob: 16,
+    selectedKnob: 20,
+    iconKnob: 30,
+    cursor: 16,
+    compass: 48,
 } as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;

@@ -1,11 +1,8 @@
-import { colord, extend } from 'colord';
-import a11yPlugin from 'colord/plugins/a11y';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { colors, HEADING_FONT_FAMILY } from '@/util/theme';
-
-extend([a11yPlugin]);
+import { getContrastingTextColor } from '@/util/contrast';
+import { HEADING_FONT_FAMILY } from '@/util/theme';
 
 type AvatarProps = {
     username: string;
@@ -15,7 +12,7 @@ type AvatarProps = {
 };
 
 const Avatar = ({ username, color, size = 32 }: AvatarProps): ReactElement => {
-    const initialColor = colord(colors.text).isReadable(color) ? colors.text : colors.darkText;
+    const initialColor = getContrastingTextColor(color);
 
     return (
         <View
