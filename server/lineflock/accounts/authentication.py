@@ -1,0 +1,101 @@
+"""Session tokens, and the user behind a request or a socket."""
+
+from collections.abc import Collection
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from flask import g, request
+from sqlalchemy import func, select
+
+from lineflock.accounts.models import User, UserSession
+from lineflock.database import db, get_current_time
+from lineflock.errors import ApiError
+from lineflock.settings import get_settings
+
+TOKEN_ALGORITHM = "HS256"
+SESSION_LIFETIME = timedelta(days=90)
+
+
+def create_unauthorized_error() -> ApiError:
+    return ApiError(401, "unauthorized", "The token is missing, invalid, expired or revoked.")
+
+
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def issue_token(user: User) -> str:
+    """Start a session for `user` and return its token."""
+    session = UserSession(user=user, expires_at=get_current_time() + SESSION_LIFETIME)
+    db.session.add(session)
+    db.session.flush()
+    claims = {"sub": str(user.id), "jti": str(session.id), "exp": session.expires_at}
+    return jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
+
+
+def load_sessions(session_ids: Collection[UUID]) -> dict[UUID, UserSession]:
+    """Return those of `session_ids` that are neither revoked nor expired, with their users."""
+    sessions = db.session.scalars(
+        select(UserSession)
+        .where(UserSession.id.in_(session_ids), UserSession.expires_at > func.now())
+        .execution_options(populate_existing=True)
+    )
+    return {session.id: session for session in sessions}
+
+
+def authenticate_token(token: str) -> UserSession:
+    try:
+        claims = jwt.decode(
+            token,
+            get_signing_key(),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["exp", "jti"]},
+        )
+        session_id = UUID(claims["jti"])
+    except (jwt.InvalidTokenError, ValueError) as error:
+        raise create_unauthorized_error() from error
+    session = load_sessions([session_id]).get(session_id)
+    if session is None:
+        raise create_unauthorized_error()
+    return session
+
+
+def get_active_user(session: UserSession | None) -> User:
+    """Return the user of `session`. Raise 401 for no session, and 403 for a suspended user."""
+    if session is None:
+        raise create_unauthorized_error()
+    if session.user.is_suspended:
+        raise ApiError(403, "account_suspended", "The account is suspended.")
+    return session.user
+
+
+def authenticate_request() -> None:
+    # Flask answers OPTIONS itself, without calling the route.
+    if request.method == "OPTIONS":
+        return
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise create_unauthorized_error()
+    g.user_session = authenticate_token(authorization.token)
+    # Return the database connection to the pool: the request body may be slow to arrive.
+    db.session.commit()
+
+
+def get_current_session() -> UserSession:
+    """Return the request's session, even when its user is suspended."""
+    session: UserSession = g.user_session
+    return session
+
+
+def get_current_user() -> User:
+    return get_active_user(get_current_session())
+
+
+def lock_user(user: User) -> None:
+    """Reload `user` and lock its row until the transaction ends. Lock users before drawings."""
+    locked_user = db.session.get(
+        User, user.id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if locked_user is None:
+        raise create_unauthorized_error()

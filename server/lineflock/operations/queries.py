@@ -1,0 +1,160 @@
+"""Reads of the log and the live paths. Stored payloads are embedded without being parsed."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+import orjson
+from pydantic import TypeAdapter
+from sqlalchemy import Row, Select, and_, case, func, select, true
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
+
+from lineflock.accounts.models import User
+from lineflock.database import db
+from lineflock.drawings.models import Drawing
+from lineflock.errors import ApiError
+from lineflock.operations.models import Operation, Path
+from lineflock.operations.schemas import OperationQuery, PathSnapshot
+from lineflock.pagination import decode_cursor, encode_cursor
+from lineflock.schemas import SequenceNumber, format_timestamp
+
+DELETED_USERNAME = "Deleted user"
+
+MAX_PAGE_ROWS = 1000
+MAX_PAGE_BYTES = 1024 * 1024
+
+OPERATION_CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(SequenceNumber)
+PATH_CURSOR_ADAPTER = TypeAdapter(UUID)
+
+
+def check_log_contains(
+    drawing: Drawing, sequence_number: int | None, server_time: datetime | None
+) -> None:
+    """Raise 409 when a client has confirmed an operation that the log lost in a restore."""
+    if not sequence_number:
+        return
+    logged_time: datetime | None = drawing.last_server_time
+    if sequence_number != drawing.sequence_number:
+        logged_time = db.session.scalar(
+            select(Operation.server_time).where(
+                Operation.drawing_id == drawing.id, Operation.sequence_number == sequence_number
+            )
+        )
+    if logged_time is None or server_time not in (None, logged_time):
+        message = f"The log has no operation with sequenceNumber {sequence_number} and serverTime."
+        raise ApiError(409, "log_diverged", message)
+
+
+def read_page_rows(
+    statement: Select[*tuple[Any, ...]], key_column: InstrumentedAttribute[Any]
+) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+    """Return the first rows by `key_column`, up to either page limit, and the next cursor."""
+    page = statement.order_by(key_column).limit(MAX_PAGE_ROWS).subquery()
+    row_size = func.coalesce(func.octet_length(page.c.payload), 0)
+    end_offset = func.sum(row_size).over(order_by=page.c[key_column.key])
+    sized_page = select(page, row_size.label("size"), end_offset.label("end_offset")).subquery()
+    rows = db.session.execute(
+        select(sized_page)
+        .where(sized_page.c.end_offset - sized_page.c.size < MAX_PAGE_BYTES)
+        .order_by(sized_page.c[key_column.key])
+    ).all()
+    if rows and (len(rows) == MAX_PAGE_ROWS or rows[-1].end_offset >= MAX_PAGE_BYTES):
+        return rows, encode_cursor(getattr(rows[-1], key_column.key))
+    return rows, None
+
+
+def serialize_operation(row: Any) -> dict[str, object]:
+    """Build a `CommittedOperation` from `row`, which has `Operation`'s columns and `username`."""
+    return {
+        "id": row.id,
+        "drawingId": row.drawing_id,
+        "changeSetId": row.change_set_id,
+        "type": row.type,
+        "pathId": row.path_id,
+        "payload": row.payload and orjson.Fragment(row.payload),
+        "clientTime": format_timestamp(row.client_time),
+        "userId": row.user_id,
+        "username": row.username,
+        "sequenceNumber": row.sequence_number,
+        "serverTime": format_timestamp(row.server_time),
+    }
+
+
+def read_operation_page(drawing_id: UUID, query: OperationQuery, **extra_fields: object) -> bytes:
+    """Return the JSON of an `OperationPage`, with `extra_fields` added."""
+    since = query.since
+    if query.cursor is not None:
+        since = decode_cursor(query.cursor, OPERATION_CURSOR_ADAPTER)
+    username = case(
+        (and_(Operation.user_id.is_not(None), User.id.is_(None)), DELETED_USERNAME),
+        else_=User.username,
+    )
+    rows, next_cursor = read_page_rows(
+        select(Operation, username.label("username"))
+        .outerjoin(User, User.id == Operation.user_id)
+        .where(Operation.drawing_id == drawing_id)
+        .where(Operation.sequence_number.between(since + 1, since + MAX_PAGE_ROWS)),
+        Operation.sequence_number,
+    )
+    items = [serialize_operation(row) for row in rows]
+    return orjson.dumps({"items": items, "nextCursor": next_cursor, **extra_fields})
+
+
+def select_live_paths(drawing_id: UUID) -> Select[UUID, UUID | None, datetime, str]:
+    """Select `id`, `author_id`, `server_time` and `payload` of each live path."""
+    # LIMIT makes this an index lookup for each path, whatever the statistics say of the drawing.
+    last_operation = (
+        select(Operation.server_time, Operation.payload)
+        .where(Operation.drawing_id == Path.drawing_id)
+        .where(Operation.sequence_number == Path.sequence_number)
+        .limit(1)
+        .lateral()
+    )
+    return (
+        select(Path.id, Path.author_id, last_operation.c.server_time, last_operation.c.payload)
+        .join(last_operation, true())
+        .where(Path.drawing_id == drawing_id, ~Path.is_deleted)
+    )
+
+
+def read_snapshot(drawing_id: UUID) -> PathSnapshot:
+    """Read the head of the log and the layers in one statement, so that they agree."""
+    drawing = db.session.get_one(
+        Drawing, drawing_id, options=[joinedload(Drawing.layers)], populate_existing=True
+    )
+    snapshot = PathSnapshot.model_validate(drawing)
+    snapshot.server_time = drawing.last_server_time if drawing.sequence_number else None
+    return snapshot
+
+
+def serialize_path(drawing_id: UUID, row: Row[*tuple[Any, ...]]) -> orjson.Fragment:
+    """Build a `Path` by joining two JSON objects: the path's metadata and its stored payload."""
+    metadata = orjson.dumps(
+        {
+            "id": row.id,
+            "drawingId": drawing_id,
+            "authorId": row.author_id,
+            "updatedAt": format_timestamp(row.server_time),
+        }
+    ).decode()
+    return orjson.Fragment(f"{metadata.removesuffix('}')},{row.payload.removeprefix('{')}")
+
+
+def read_path_page(drawing_id: UUID, cursor: str | None) -> bytes:
+    """Return the JSON of a `PathPage`.
+
+    The paths are read after the snapshot, so they are never older than it, and replaying the log
+    from the snapshot's `sequenceNumber` makes all pages consistent.
+    """
+    statement = select_live_paths(drawing_id)
+    if cursor is None:
+        snapshot = read_snapshot(drawing_id)
+    else:
+        snapshot = PathSnapshot()
+        statement = statement.where(Path.id > decode_cursor(cursor, PATH_CURSOR_ADAPTER))
+    rows, next_cursor = read_page_rows(statement, Path.id)
+    items = [serialize_path(drawing_id, row) for row in rows]
+    return orjson.dumps(
+        {"items": items, "nextCursor": next_cursor, **snapshot.model_dump(mode="json")}
+    )

@@ -1,0 +1,63 @@
+from typing import Self
+from uuid import UUID
+
+from pydantic import model_validator
+
+from lineflock.accounts.schemas import TypedCode
+from lineflock.drawings.models import Participant, ParticipantStatus, Role
+from lineflock.drawings.schemas import AssignableRole, DrawingReference
+from lineflock.pagination import Page, PageQuery
+from lineflock.schemas import ApiModel, HexColor, ResponseModel, Timestamp
+
+
+class JoinRequest(ApiModel):
+    code: TypedCode | None = None
+    drawing_id: UUID | None = None
+    """The id of a community drawing."""
+
+    @model_validator(mode="after")
+    def check_single_field(self) -> Self:
+        if (self.code is None) == (self.drawing_id is None):
+            raise ValueError("exactly one of code and drawingId is required")
+        return self
+
+
+class ParticipantReference(DrawingReference):
+    user_id: UUID
+
+
+class ParticipantQuery(PageQuery):
+    include_former: bool = False
+    """Also list those who left or were removed. For the owner only."""
+
+
+class UpdateParticipantRequest(ApiModel):
+    role: AssignableRole
+
+
+class ParticipantSchema(ResponseModel):
+    drawing_id: UUID
+    user_id: UUID
+    username: str
+    cursor_color: HexColor
+    role: Role
+    status: ParticipantStatus
+    removed: bool
+    joined_at: Timestamp
+
+
+def serialize_participant(participant: Participant) -> ParticipantSchema:
+    return ParticipantSchema(
+        drawing_id=participant.drawing_id,
+        user_id=participant.user_id,
+        username=participant.user.username,
+        cursor_color=participant.user.cursor_color,
+        role=participant.role,
+        status=participant.status,
+        removed=participant.status is ParticipantStatus.REMOVED,
+        joined_at=participant.joined_at,
+    )
+
+
+class ParticipantPage(Page[ParticipantSchema]):
+    pass

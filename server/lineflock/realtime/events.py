@@ -1,0 +1,46 @@
+"""Declaration of socket events."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, TypeVar, get_type_hints
+
+from pydantic import BaseModel, ValidationError
+
+from lineflock.errors import convert_validation_error
+from lineflock.realtime.connections import Connection
+
+Handler = TypeVar("Handler", bound=Callable[[Connection, Any], object])
+
+
+@dataclass(frozen=True)
+class SocketEvent:
+    payload_model: type[BaseModel]
+    handler: Callable[[Connection, Any], object]
+
+    def handle(self, connection: Connection, data: object) -> object:
+        """Validate `data`, run the handler and return its acknowledgement."""
+        try:
+            payload = self.payload_model.model_validate(data)
+        except ValidationError as error:
+            raise convert_validation_error(error) from error
+        return self.handler(connection, payload)
+
+
+class EventBlueprint:
+    """The socket events of one feature.
+
+    `output_models` are its acknowledgements and broadcasts, for the OpenAPI document.
+    """
+
+    def __init__(self, *output_models: type[BaseModel]) -> None:
+        self.output_models = output_models
+        self.events: dict[str, SocketEvent] = {}
+
+    def on(self, event_name: str) -> Callable[[Handler], Handler]:
+        """Register `handler(connection, payload)`. The annotation of `payload` is its model."""
+
+        def register_handler(handler: Handler) -> Handler:
+            self.events[event_name] = SocketEvent(get_type_hints(handler)["payload"], handler)
+            return handler
+
+        return register_handler
