@@ -1,0 +1,75 @@
+import { clampNumber } from '@/engine/geometry/numbers';
+import type { Generation, Tile } from '@/engine/rendering/generation';
+import { MAX_SURFACES_PER_REGION } from '@/engine/rendering/stacking';
+import { getMaxTileCount } from '@/engine/rendering/tileGrid';
+
+/** Every tile can have this many native nodes, and can borrow those that others leave unused. */
+export const NODES_PER_TILE = 27;
+
+/** Keeps the React commit of one tile well within a frame budget of 50 ms. */
+const MAX_NODES_PER_TILE = 240;
+
+/** How far old and new tiles together can exceed the budgets of one generation. */
+const PEAK_FACTOR = 1.75;
+
+const countNodes = (tiles: readonly Tile[]): number =>
+    tiles.reduce((sum, tile) => sum + (tile.plan?.nodeCount ?? 0), 0);
+
+const countSurfaces = (tiles: readonly Tile[]): number =>
+    tiles.reduce((sum, tile) => sum + (tile.plan?.surfaces.length ?? 0), 0);
+
+const getSurfaceBudget = (generation: Generation): number =>
+    getMaxTileCount(generation.layout.viewport.size);
+
+const getNodeBudget = (generation: Generation): number =>
+    getSurfaceBudget(generation) * NODES_PER_TILE;
+
+/** Divides the spare nodes equally among the visible tiles that need more than their share. */
+export const getNodeLimit = (generation: Generation, tile: Tile): number => {
+    const isBorrower = (other: Tile): boolean =>
+        !other.plan || other.plan.exactNodeCount > other.plan.nodeCount;
+    const borrowerCount = generation.visibleTiles.filter(isBorrower).length;
+    const getUsage = (other: Tile): number => other.plan?.nodeCount ?? NODES_PER_TILE;
+    const usedCount = generation.tiles.reduce((sum, other) => sum + getUsage(other), 0);
+    const spareCount = getNodeBudget(generation) - usedCount;
+    const share = Math.min(spareCount, spareCount / Math.max(1, borrowerCount));
+    return clampNumber(Math.floor(getUsage(tile) + share), NODES_PER_TILE, MAX_NODES_PER_TILE);
+};
+
+/**
+ * Returns a tile whose plan no longer suits the node budget: the farthest borrower when the
+ * budget is exceeded, or else a visible one that lacks detail and can now have much more.
+ */
+export const findTileToRebalance = (generation: Generation): Tile | undefined => {
+    if (countNodes(generation.tiles) > getNodeBudget(generation)) {
+        const farthestFirst = generation.visibleTiles.concat(generation.marginTiles).reverse();
+        return farthestFirst.find(
+            (tile) => Math.min(tile.nodeLimit, countNodes([tile])) > NODES_PER_TILE,
+        );
+    }
+    return generation.visibleTiles.find((tile) => {
+        if (!tile.plan || tile.plan.exactNodeCount <= tile.nodeLimit) return false;
+        const usefulLimit = Math.min(tile.plan.exactNodeCount, 2 * tile.nodeLimit);
+        return getNodeLimit(generation, tile) >= usefulLimit;
+    });
+};
+
+export const canPlanMargin = (generation: Generation): boolean =>
+    countSurfaces(generation.tiles) < getSurfaceBudget(generation);
+
+/** Unloads margin tiles, farthest first, while images have split tiles into too many surfaces. */
+export const trimMargin = (generation: Generation): void => {
+    const surfaceLimit = getSurfaceBudget(generation) + MAX_SURFACES_PER_REGION;
+    for (const tile of generation.marginTiles.slice().reverse()) {
+        if (countSurfaces(generation.tiles) < surfaceLimit) return;
+        tile.plan = null;
+    }
+};
+
+export const exceedsPeakBudget = (generation: Generation, staleTiles: readonly Tile[]): boolean => {
+    const tiles = generation.tiles.concat(staleTiles);
+    return (
+        countSurfaces(tiles) > PEAK_FACTOR * getSurfaceBudget(generation) ||
+        countNodes(tiles) > PEAK_FACTOR * getNodeBudget(generation)
+    );
+};
