@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/types';
 import type { Member } from '@/context/authStore';
+import { CANVAS_SIZE } from '@/engine/constants';
 import { createLayers } from '@/engine/document/layers';
 
 export const buildMember = (overrides: Partial<Member> = {}): Member => ({
@@ -29,6 +30,9 @@ export const buildRemoteDrawing = (
         id,
         ownerId: randomUUID(),
         title: 'Harbor',
+        mode: 'online',
+        width: CANVAS_SIZE,
+        height: CANVAS_SIZE,
         role: 'owner',
         visibility: 'private',
         newcomerRole: 'editor',

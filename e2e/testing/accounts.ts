@@ -37,5 +37,5 @@ export type Account = Awaited<ReturnType<typeof createAccount>>;
 export const createOnlineDrawing = ({ api }: Account, title = 'Shared sketch') =>
     getData(api.POST('/drawings', { body: { id: randomUUID(), title } }));
 
-export const joinDrawing = ({ api }: Account, { joinCode }: { joinCode: string | null }) =>
+export const joinDrawing = ({ api }: Account, { joinCode }: { joinCode: string }) =>
     getData(api.POST('/join', { body: { code: joinCode } }));

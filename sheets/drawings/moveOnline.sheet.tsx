@@ -9,7 +9,7 @@ import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
-import { MoveCancelledError } from '@/sync/library/moveOnline';
+import { MoveCancelledError } from '@/sync/library/moveTransfer';
 
 import AppText from '@/components/controls/AppText';
 import TextButton from '@/components/controls/TextButton';
