@@ -1,14 +1,17 @@
 import { CANVAS_BOUNDS, CANVAS_SIZE } from '@/engine/constants';
-import { getAnchorBounds } from '@/engine/document/paths';
 import type { PathRecord } from '@/engine/document/types';
-import { containsBounds, expandBounds } from '@/engine/geometry/bounds';
+import { getHandle } from '@/engine/geometry/anchors';
+import { containsBounds, containsPoint, expandBounds } from '@/engine/geometry/bounds';
 import { clampNumber } from '@/engine/geometry/numbers';
-import { getDeterminant } from '@/engine/geometry/transform';
-import type { Bounds, Point } from '@/engine/geometry/types';
+import { unpackAnchors } from '@/engine/geometry/packing';
+import { getDeterminant, transformPoint, transformVector } from '@/engine/geometry/transform';
+import type { Anchor, Bounds, Point, Transform } from '@/engine/geometry/types';
+import { getLength } from '@/engine/geometry/vectors';
 
-/** Both limits are stricter than the server's, so rounding errors never cause a rejection. */
-const EDGE_TOLERANCE = 0.005;
-export const MIN_DETERMINANT = 1e-9;
+/** These limits are stricter than the server's, so rounding errors never cause a rejection. */
+const EDGE_TOLERANCE = 0.25;
+const MAX_TRANSFORM_MAGNITUDE = 9e8;
+const MAX_HANDLE_LENGTH = 9 * CANVAS_SIZE;
 
 const ALLOWED_BOUNDS = expandBounds(CANVAS_BOUNDS, EDGE_TOLERANCE);
 
@@ -26,8 +29,14 @@ export const getCanvasCorrection = ({ minX, minY, maxX, maxY }: Bounds): Point |
           }
         : null;
 
-/** Returns whether the anchors are inside the canvas and the transform is invertible. */
-export const isGeometryValid = (path: PathRecord): boolean =>
-    Math.abs(getDeterminant(path.transform)) >= MIN_DETERMINANT &&
-    (containsBounds(ALLOWED_BOUNDS, path.bounds) ||
-        containsBounds(ALLOWED_BOUNDS, getAnchorBounds(path.anchors, path.transform)));
+const isAnchorValid = (anchor: Anchor, transform: Transform): boolean =>
+    containsPoint(ALLOWED_BOUNDS, transformPoint(transform, anchor)) &&
+    getLength(transformVector(transform, getHandle(anchor, 'in'))) <= MAX_HANDLE_LENGTH &&
+    getLength(transformVector(transform, getHandle(anchor, 'out'))) <= MAX_HANDLE_LENGTH;
+
+/** Returns whether the server accepts the anchors and the transform of `path`. */
+export const isGeometryValid = ({ anchors, transform, bounds }: PathRecord): boolean =>
+    getDeterminant(transform) !== 0 &&
+    transform.every((value) => Math.abs(value) <= MAX_TRANSFORM_MAGNITUDE) &&
+    (containsBounds(ALLOWED_BOUNDS, bounds) ||
+        unpackAnchors(anchors).every((anchor) => isAnchorValid(anchor, transform)));

@@ -8,8 +8,14 @@ import type { Bounds } from '@/engine/geometry/types';
 
 const MIN_BULK_LOAD_COUNT = 24;
 const SAMPLE_SCALE = 1 / 4;
+/** Removing one path costs about as much as bulk-loading three. */
+const REBUILD_RATIO = 1 / 3;
+
+type TreeChange = { removedPaths: PathRecord[]; addedPaths: PathRecord[] };
 
 class PathTree extends RBush<PathRecord> {
+    pathCount = 0;
+
     override toBBox(path: PathRecord): Bounds {
         return path.bounds;
     }
@@ -43,28 +49,42 @@ const canBulkLoad = (tree: PathTree, paths: PathRecord[]): boolean => {
     return tree.search(transformBounds(scaling, bounds)).length <= paths.length * SAMPLE_SCALE ** 2;
 };
 
+const updateTree = (tree: PathTree, { removedPaths, addedPaths }: TreeChange): void => {
+    const isRebuildFaster = removedPaths.length > tree.pathCount * REBUILD_RATIO;
+    tree.pathCount += addedPaths.length - removedPaths.length;
+    if (isRebuildFaster) {
+        const removed = new Set(removedPaths);
+        const keptPaths = tree.all().filter((path) => !removed.has(path));
+        tree.clear().load(keptPaths.concat(addedPaths));
+        return;
+    }
+    removedPaths.forEach((path) => tree.remove(path));
+    if (canBulkLoad(tree, addedPaths)) tree.load(addedPaths);
+    else addedPaths.forEach((path) => tree.insert(path));
+};
+
 /** Keeps one R-tree per layer, so that a layer's bounds are those of its root node. */
 export const createSpatialIndex = (): SpatialIndex => {
     const trees = new Map<string, PathTree>();
 
-    const insertPaths = (paths: PathRecord[], layerId: string): void => {
-        const tree = trees.get(layerId) ?? new PathTree();
-        trees.set(layerId, tree);
-        if (canBulkLoad(tree, paths)) tree.load(paths);
-        else paths.forEach((path) => tree.insert(path));
-    };
-
     return {
         applyChanges: (changes) => {
-            const pathsByLayerId = new Map<string, PathRecord[]>();
+            const treeChanges = new Map<string, TreeChange>();
+            const getTreeChange = ({ layerId }: PathRecord): TreeChange => {
+                let change = treeChanges.get(layerId);
+                if (!change)
+                    treeChanges.set(layerId, (change = { removedPaths: [], addedPaths: [] }));
+                return change;
+            };
             changes.forEach(({ before, after }) => {
-                if (before) trees.get(before.layerId)?.remove(before);
-                if (!after) return;
-                const paths = pathsByLayerId.get(after.layerId);
-                if (paths) paths.push(after);
-                else pathsByLayerId.set(after.layerId, [after]);
+                if (before) getTreeChange(before).removedPaths.push(before);
+                if (after) getTreeChange(after).addedPaths.push(after);
             });
-            pathsByLayerId.forEach(insertPaths);
+            treeChanges.forEach((change, layerId) => {
+                const tree = trees.get(layerId) ?? new PathTree();
+                trees.set(layerId, tree);
+                updateTree(tree, change);
+            });
         },
         searchPaths: (bounds) => {
             let paths: PathRecord[] = [];

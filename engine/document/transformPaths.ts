@@ -1,5 +1,5 @@
 import { CANVAS_BOUNDS } from '@/engine/constants';
-import { getCanvasCorrection, MIN_DETERMINANT } from '@/engine/document/canvasLimits';
+import { getCanvasCorrection } from '@/engine/document/canvasLimits';
 import { createPathRecord, getAnchorBounds, getPathsBounds } from '@/engine/document/paths';
 import type { PathRecord } from '@/engine/document/types';
 import {
@@ -16,6 +16,9 @@ import {
     translateTransform,
 } from '@/engine/geometry/transform';
 import type { Bounds, Transform } from '@/engine/geometry/types';
+
+/** A path is not scaled down further, so that its rounded transform stays invertible. */
+const MIN_DETERMINANT = 1e-7;
 
 /** Applies `transform`, which is in canvas coordinates. The stroke width stays. */
 export const transformPath = (path: PathRecord, transform: Transform): PathRecord => {
@@ -72,9 +75,8 @@ export const createTransformClamp = (
         );
 
     return (transform) => {
-        // The factor leaves room for the rounding of the resulting transforms.
         const determinant = getDeterminant(transform);
-        if (determinant < 1 && determinant * minDeterminant < 2 * MIN_DETERMINANT) return null;
+        if (determinant < 1 && determinant * minDeterminant < MIN_DETERMINANT) return null;
         if (containsBounds(CANVAS_BOUNDS, transformBounds(transform, pathsBounds)))
             return transform;
         const correction = getCanvasCorrection(measureAnchors(transform));

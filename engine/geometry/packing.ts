@@ -11,15 +11,15 @@ const LAST_DIGIT_CODE = 48;
 const LEADING_DIGIT_CODE = 95;
 
 export const ANCHOR_DECIMALS = 3;
-const SCALE = 10 ** ANCHOR_DECIMALS;
+export const ANCHOR_SCALE = 10 ** ANCHOR_DECIMALS;
 
 /** Larger magnitudes are clamped, so that a zigzag-encoded delta stays a safe integer. */
 const MAX_MAGNITUDE = 1e12;
 
-export const VALUES_PER_ANCHOR = 6;
+export const INTEGERS_PER_ANCHOR = 6;
 
 const quantizeValue = (value: number): number =>
-    Math.round(clampNumber(value, -MAX_MAGNITUDE, MAX_MAGNITUDE) * SCALE);
+    Math.round(clampNumber(value, -MAX_MAGNITUDE, MAX_MAGNITUDE) * ANCHOR_SCALE);
 
 const writeInteger = (codes: number[], integer: number): void => {
     const zigzag = integer < 0 ? -2 * integer - 1 : 2 * integer;
@@ -51,42 +51,40 @@ export const packAnchors = (anchors: readonly Anchor[]): PackedAnchors => {
     return parts.join('') as PackedAnchors;
 };
 
-/** Returns x, y, inX, inY, outX and outY of every anchor as one flat list. */
-export const unpackAnchorValues = (packed: PackedAnchors): number[] => {
-    const values: number[] = [];
+/** Returns the six integers of every anchor as one flat list. Positions are still deltas. */
+export const unpackIntegers = (packed: PackedAnchors): number[] => {
+    const integers: number[] = [];
     const length = packed.length;
-    let valueCount = 0;
+    let integerCount = 0;
     let zigzag = 0;
-    let x = 0;
-    let y = 0;
     for (let index = 0; index < length; index++) {
         const code = packed.charCodeAt(index);
         if (code >= LEADING_DIGIT_CODE) {
             zigzag = (zigzag + code - LEADING_DIGIT_CODE) * RADIX;
-            continue;
+        } else {
+            zigzag += code - LAST_DIGIT_CODE;
+            integers[integerCount++] = code & 1 ? (zigzag + 1) / -2 : zigzag / 2;
+            zigzag = 0;
         }
-        zigzag += code - LAST_DIGIT_CODE;
-        let integer = code & 1 ? (zigzag + 1) / -2 : zigzag / 2;
-        zigzag = 0;
-        const field = valueCount % VALUES_PER_ANCHOR;
-        if (field === 0) integer = x += integer;
-        else if (field === 1) integer = y += integer;
-        values[valueCount++] = integer / SCALE;
     }
-    return values;
+    return integers;
 };
 
 export const unpackAnchors = (packed: PackedAnchors): Anchor[] => {
-    const values = unpackAnchorValues(packed);
+    const integers = unpackIntegers(packed);
     const anchors: Anchor[] = [];
-    for (let index = 0; index < values.length; index += VALUES_PER_ANCHOR) {
+    let x = 0;
+    let y = 0;
+    for (let index = 0; index < integers.length; index += INTEGERS_PER_ANCHOR) {
+        x += integers[index];
+        y += integers[index + 1];
         anchors.push({
-            x: values[index],
-            y: values[index + 1],
-            inX: values[index + 2],
-            inY: values[index + 3],
-            outX: values[index + 4],
-            outY: values[index + 5],
+            x: x / ANCHOR_SCALE,
+            y: y / ANCHOR_SCALE,
+            inX: integers[index + 2] / ANCHOR_SCALE,
+            inY: integers[index + 3] / ANCHOR_SCALE,
+            outX: integers[index + 4] / ANCHOR_SCALE,
+            outY: integers[index + 5] / ANCHOR_SCALE,
         });
     }
     return anchors;

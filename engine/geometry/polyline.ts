@@ -36,12 +36,16 @@ export const resamplePolyline = (polyline: Polyline, pointCount: number): Point[
     return points;
 };
 
-export const simplifyPolyline = (polyline: Polyline, tolerance: number): Polyline => {
+export const getPolylinePoints = (polyline: Polyline): Point[] => {
     const points: Point[] = [];
     for (let index = 0; index < polyline.length; index += 2) {
         points.push({ x: polyline[index], y: polyline[index + 1] });
     }
-    const simplifiedPolyline: number[] = [];
-    simplify(points, tolerance, true).forEach(({ x, y }) => simplifiedPolyline.push(x, y));
-    return simplifiedPolyline;
+    return points;
+};
+
+export const simplifyPolyline = (polyline: Polyline, tolerance: number): Polyline => {
+    const result: number[] = [];
+    simplify(getPolylinePoints(polyline), tolerance, true).forEach(({ x, y }) => result.push(x, y));
+    return result;
 };

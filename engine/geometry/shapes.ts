@@ -19,7 +19,7 @@ const ARROW_BARB_LENGTH_PER_WIDTH = 3;
 export const isShapeClosed = (kind: ShapeKind): boolean =>
     kind === 'rectangle' || kind === 'ellipse';
 
-const createCornerAnchor = ({ x, y }: Point): Anchor => ({
+export const createCornerAnchor = ({ x, y }: Point): Anchor => ({
     x,
     y,
     inX: 0,

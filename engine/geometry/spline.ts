@@ -1,5 +1,5 @@
 import { clampNumber } from '@/engine/geometry/numbers';
-import { unpackAnchorValues, VALUES_PER_ANCHOR } from '@/engine/geometry/packing';
+import { ANCHOR_SCALE, INTEGERS_PER_ANCHOR, unpackIntegers } from '@/engine/geometry/packing';
 import type { Bounds, PackedAnchors, Point, Spline, Transform } from '@/engine/geometry/types';
 
 /** The number of values that each cubic segment adds to a `Spline`. */
@@ -38,46 +38,38 @@ export const decodeSpline = (
     isClosed: boolean,
     transform: Transform,
 ): Spline => {
-    const values = unpackAnchorValues(packed);
-    const valueCount = values.length;
-    const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = transform;
-    const spline = [values[0], values[1]];
-    const end =
-        isClosed && valueCount > VALUES_PER_ANCHOR ? valueCount : valueCount - VALUES_PER_ANCHOR;
-    for (let index = 0; index < end; index += VALUES_PER_ANCHOR) {
-        const next = (index + VALUES_PER_ANCHOR) % valueCount;
-        const nextX = values[next];
-        const nextY = values[next + 1];
-        spline.push(
-            values[index] + values[index + 4],
-            values[index + 1] + values[index + 5],
-            nextX + values[next + 2],
-            nextY + values[next + 3],
-            nextX,
-            nextY,
-        );
+    const integers = unpackIntegers(packed);
+    const integerCount = integers.length;
+    let anchorX = integers[0];
+    let anchorY = integers[1];
+    const spline = [anchorX, anchorY];
+    const end = isClosed && integerCount > INTEGERS_PER_ANCHOR ? integerCount + 1 : integerCount;
+    for (let index = INTEGERS_PER_ANCHOR; index < end; index += INTEGERS_PER_ANCHOR) {
+        const outX = anchorX + integers[index - 2];
+        const outY = anchorY + integers[index - 1];
+        const next = index % integerCount;
+        anchorX = next === 0 ? integers[0] : anchorX + integers[next];
+        anchorY = next === 0 ? integers[1] : anchorY + integers[next + 1];
+        const inX = anchorX + integers[next + 2];
+        const inY = anchorY + integers[next + 3];
+        spline.push(outX, outY, inX, inY, anchorX, anchorY);
     }
 
+    const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = transform;
     const max = MAX_COORDINATE;
     const min = -max;
     let isInRange = true;
     for (let index = 0; index < spline.length; index += 2) {
         const pathX = spline[index];
         const pathY = spline[index + 1];
-        const x = (spline[index] = a * pathX + c * pathY + e);
-        const y = (spline[index + 1] = b * pathX + d * pathY + f);
+        const x = (spline[index] = (a * pathX + c * pathY) / ANCHOR_SCALE + e);
+        const y = (spline[index + 1] = (b * pathX + d * pathY) / ANCHOR_SCALE + f);
         isInRange &&= x > min && x < max && y > min && y < max;
     }
     return isInRange ? spline : spline.map((value) => clampNumber(value, min, max));
 };
 
-export const evaluateCubic = (
-    p0: number,
-    p1: number,
-    p2: number,
-    p3: number,
-    t: number,
-): number => {
+const evaluateCubic = (p0: number, p1: number, p2: number, p3: number, t: number): number => {
     const s = 1 - t;
     return s * s * (s * p0 + 3 * t * p1) + t * t * (3 * s * p2 + t * p3);
 };

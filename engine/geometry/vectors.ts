@@ -39,10 +39,10 @@ export const getAngle = ({ x, y }: Point): number => Math.atan2(y, x);
 export const resizeVector = (vector: Point, length: number): Point =>
     scaleVector(vector, length / (getLength(vector) || 1));
 
-export const interpolatePoints = (start: Point, end: Point, fraction: number): Point => ({
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-});
+export const interpolatePoints = (start: Point, end: Point, fraction: number): Point => {
+    'worklet';
+    return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+};
 
 /** Returns the distance from `point` to the line segment between `start` and `end`. */
 export const getSegmentDistance = (point: Point, start: Point, end: Point): number => {
