@@ -81,5 +81,7 @@ module.exports = {
             displayName: 'integration',
             testMatch: ['<rootDir>/**/*.integration.test.ts'],
         },
+        createPhoneProject('ios'),
+        createPhoneProject('android'),
     ],
 };
