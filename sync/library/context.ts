@@ -1,9 +1,11 @@
+import type { ReadonlyStore } from '@/engine/store';
 import type { SyncContext } from '@/sync/client/types';
 import type { ImageFiles } from '@/sync/images/imageFiles';
 
 /** What the parts of the drawing library share. */
 export type LibraryContext = SyncContext & {
     imageFiles: ImageFiles;
+    blockedUserIds: ReadonlyStore<readonly string[]>;
     /** Returns null for a guest. */
     getUserId(): string | null;
 };

@@ -1,3 +1,4 @@
+import { createStore } from '@/engine/store';
 import { createBatchSender } from '@/sync/client/batchSender';
 import { createEmitter } from '@/sync/emitter';
 import { createImageFiles } from '@/sync/images/imageFiles';
@@ -21,12 +22,14 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
     const ports = { ...devicePorts, storage: serializeWrites(devicePorts.storage) };
     const { realtime } = ports;
     const recoveries = createEmitter<OfflineCopy>();
+    const blockedUserIds = createStore<readonly string[]>([]);
     let currentUser: CurrentUser | null = null;
 
     const context: LibraryContext = {
         ports,
         batchSender: createBatchSender(realtime),
         imageFiles: createImageFiles(ports),
+        blockedUserIds,
         getUserId: () => currentUser?.id ?? null,
         events: {
             onDrawingResponse: (drawing) => onlineDrawings.recordDrawing(drawing),
@@ -53,19 +56,21 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
             }
         };
 
-    const recoverFromDivergence = createCommand((drawingId: string) =>
-        sessions.runWithSession(drawingId, async (shared) => {
+    const recoverFromDivergence = createCommand((drawingId: string) => {
+        const drawing = catalog.getDrawing(drawingId);
+        if (drawing.stored.getMetadata().download) return onlineDrawings.resetDrawing(drawing);
+
+        return sessions.runWithSession(drawingId, async (shared) => {
             shared.setSuspended(true);
             try {
                 const source = await shared.waitForLoadedDrawing();
-                const copy = await offlineCopies.copyWithQueue(source);
-                recoveries.emit(copy);
-                await onlineDrawings.resetDrawing(source.drawing);
+                recoveries.emit(await offlineCopies.copyWithQueue(source));
+                await onlineDrawings.resetDrawing(drawing);
             } finally {
                 shared.setSuspended(false);
             }
-        }),
-    );
+        });
+    });
 
     const updateSettings = (
         drawingId: string,
@@ -107,6 +112,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
         openDrawing: sessions.openDrawing,
         subscribeToRecoveries: recoveries.subscribe,
         refreshDrawings: resumeOnlineWork,
+        setBlockedUserIds: blockedUserIds.setState,
         setCurrentUser: async (user) => {
             // The previous user's socket closes first, so it never carries the next user's queue.
             if (user?.token !== currentUser?.token) realtime.setToken(user?.token ?? null);
@@ -137,14 +143,17 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
                 return (await offlineCopies.createOfflineDrawing(drawing, 'reject')).drawingId;
             }),
         ),
-        removeDrawing: createCommand(async (drawingId) => {
+        removeDrawing: createCommand((drawingId) => {
             const drawing = catalog.getDrawing(drawingId);
             const isOnServer = drawing.stored.location.userId !== null && !hasLostAccess(drawing);
-            if (isOnServer && !drawing.isUnreadable()) {
-                return onlineDrawings.deleteOrLeaveDrawing(drawing);
-            }
-            await catalog.removeDrawing(drawing);
-            if (isOnServer) resumeOnlineWork().catch(ignoreError);
+            return isOnServer
+                ? onlineDrawings.deleteOrLeaveDrawing(drawing)
+                : catalog.removeDrawing(drawing);
+        }),
+        forgetDrawing: createCommand(async (drawingId) => {
+            await catalog.removeDrawing(catalog.getDrawing(drawingId));
+            // With no connection, the next refresh lists the drawing again.
+            await onlineDrawings.refreshDrawing(drawingId).catch(ignoreError);
         }),
         saveOfflineCopy: createCommand((drawingId) =>
             sessions.runWithSession(drawingId, async (shared) => {

@@ -1,3 +1,4 @@
+import { ConnectionRequiredError } from '@/sync/connectionRequiredError';
 import type { Catalog } from '@/sync/library/catalog';
 import { type LibraryContext, requireUserId } from '@/sync/library/context';
 import type { LocalDrawing } from '@/sync/library/localDrawing';
@@ -77,7 +78,7 @@ export const createMover = (
                 if (!isConnected && failureCount === 0) return;
                 unsubscribe();
                 if (isConnected) resolve();
-                else reject(new Error('Move online needs a connection'));
+                else reject(new ConnectionRequiredError('Move online needs a connection'));
             };
             const unsubscribe = realtime.status.subscribe(checkStatus);
             checkStatus();

@@ -2,6 +2,7 @@ import type { PathRecord } from '@/engine/document/types';
 import { getImagePath } from '@/sync/images/imageFiles';
 import type { Catalog } from '@/sync/library/catalog';
 import type { LibraryContext } from '@/sync/library/context';
+import type { LocalDrawing } from '@/sync/library/localDrawing';
 import type { ProgressListener } from '@/sync/ports';
 import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
 import type { DrawingHead } from '@/sync/storage/head';
@@ -27,6 +28,14 @@ export const getImageUrls = (paths: readonly PathRecord[]): string[] => {
     return imageUrls;
 };
 
+/** A drawing's content writes the thumbnail when it closes. */
+const writeFirstThumbnail = async (drawing: LocalDrawing): Promise<void> => {
+    if (!drawing.stored.getMetadata().isThumbnailStale) return;
+    const closeDrawing = drawing.open();
+    while (!drawing.parts.content && !drawing.isUnreadable()) await drawing.changes.waitForNext();
+    closeDrawing();
+};
+
 /** Writes the image files, then the snapshot, then the head that names it. */
 export const writeNewDrawing = async (
     { ports }: LibraryContext,
@@ -47,7 +56,5 @@ export const writeNewDrawing = async (
         return { manifestIds, isThumbnailStale: paths.size > 0 };
     });
 
-    // Closing a drawing writes its thumbnail, in the background.
-    const closeDrawing = drawing.open();
-    closeDrawing();
+    void writeFirstThumbnail(drawing);
 };

@@ -132,6 +132,8 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
         refreshDrawings,
         deleteOrLeaveDrawing: async (drawing) => {
             const { drawingId } = drawing.stored.location;
+            // The user's role, and so the right request, is part of the unreadable data.
+            if (drawing.isUnreadable()) throw new Error(`Drawing ${drawingId} is unreadable`);
             removingIds.add(drawingId);
             try {
                 if (drawing.stored.getMetadata().role === 'owner')

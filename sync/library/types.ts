@@ -69,6 +69,8 @@ export type DrawingLibrary = {
     state: ReadonlyStore<LibraryState>;
     /** Lists and syncs that user's online drawings, and connects the socket with the token. */
     setCurrentUser(user: CurrentUser | null): Promise<void>;
+    /** Hides these users' cursors and stroke previews in every session. */
+    setBlockedUserIds(userIds: readonly string[]): void;
     /** Updates the online drawings from the server. It also runs after every connection. */
     refreshDrawings(): Promise<void>;
     /** Each call needs one `close`. Sessions of one drawing share their stores and document. */
@@ -88,6 +90,8 @@ export type DrawingLibrary = {
     ): Promise<string>;
     /** Deletes an offline or owned drawing, or leaves a joined one. The last two need the server. */
     removeDrawing(drawingId: string): Promise<void>;
+    /** Drops the device's data of an unreadable online drawing, so that it is downloaded again. */
+    forgetDrawing(drawingId: string): Promise<void>;
     /** Copies the drawing with its pending and failed edits, then withdraws the `copyOffer`. */
     saveOfflineCopy(drawingId: string): Promise<OfflineCopy>;
     /** Withdraws the `copyOffer`. A drawing that the user has lost access to leaves the device. */

@@ -1,5 +1,5 @@
 import type { ReadonlyStore } from '@/engine/store';
-import type { SyncPorts } from '@/sync/ports';
+import type { LibraryContext } from '@/sync/library/context';
 import { createPresenceReceiver } from '@/sync/presence/presenceReceiver';
 import { createPresenceSender } from '@/sync/presence/presenceSender';
 import type { Presence } from '@/sync/presence/types';
@@ -8,14 +8,13 @@ import type { SessionStatus } from '@/sync/session/types';
 export type PresenceOptions = {
     drawingId: string;
     status: ReadonlyStore<SessionStatus>;
-    getUserId(): string | null;
     isPathPending(pathId: string): boolean;
 };
 
 /** Connects a sender and a receiver to the socket and to one session. */
 export const createPresence = (
-    ports: SyncPorts,
-    { drawingId, status, getUserId, isPathPending }: PresenceOptions,
+    { ports, blockedUserIds, getUserId }: LibraryContext,
+    { drawingId, status, isPathPending }: PresenceOptions,
 ): Presence & { dispose(): void } => {
     const { requestUpdate, ...sender } = createPresenceSender(ports, {
         drawingId,
@@ -24,6 +23,8 @@ export const createPresence = (
     });
     const receiver = createPresenceReceiver(ports.clock, {
         isPathCommitted: (pathId) => status.getState().document?.getPath(pathId) !== undefined,
+        isUserHidden: (userId) =>
+            userId === getUserId() || blockedUserIds.getState().includes(userId),
         // A newcomer then sees this user without waiting for the next repeat.
         onUserArrival: requestUpdate,
     });
@@ -41,12 +42,9 @@ export const createPresence = (
         previousStatus = status.getState();
     });
 
+    const unsubscribeFromBlocks = blockedUserIds.subscribe(receiver.removeHiddenUsers);
     const unsubscribeFromSocket = ports.realtime.subscribe('presence', (entries) =>
-        receiver.receiveEntries(
-            entries.filter(
-                (entry) => entry.drawingId === drawingId && entry.userId !== getUserId(),
-            ),
-        ),
+        receiver.receiveEntries(entries.filter((entry) => entry.drawingId === drawingId)),
     );
 
     return {
@@ -55,6 +53,7 @@ export const createPresence = (
         strokePreviews: receiver.strokePreviews,
         dispose: () => {
             unsubscribeFromSocket();
+            unsubscribeFromBlocks();
             unsubscribeFromStatus();
             unsubscribeFromDocument?.();
             sender.stopSending();

@@ -12,11 +12,13 @@ export const ENDED_PREVIEW_EXPIRY_MS = 1_500;
 export type PresenceReceiver = Pick<Presence, 'users' | 'strokePreviews'> & {
     receiveEntries(entries: readonly PresenceEntry[]): void;
     removeCommittedPreviews(): void;
+    removeHiddenUsers(): void;
     clear(): void;
 };
 
 export type PresenceReceiverOptions = {
     isPathCommitted(pathId: string): boolean;
+    isUserHidden(userId: string): boolean;
     onUserArrival(): void;
 };
 
@@ -26,7 +28,7 @@ type TrackedPreview = { preview: StrokePreview; expiryTime: number };
 /** Expiry counts from the time of receipt, so a wrong device clock does not affect it. */
 export const createPresenceReceiver = (
     clock: Clock,
-    { isPathCommitted, onUserArrival }: PresenceReceiverOptions,
+    { isPathCommitted, isUserHidden, onUserArrival }: PresenceReceiverOptions,
 ): PresenceReceiver => {
     const users = createStore<readonly PresentUser[]>([]);
     const strokePreviews = createStore<readonly StrokePreview[]>([]);
@@ -36,10 +38,11 @@ export const createPresenceReceiver = (
     const publishState = (): void => {
         const time = clock.getTime();
         usersById.forEach(({ expiryTime }, userId) => {
-            if (expiryTime <= time) usersById.delete(userId);
+            if (expiryTime <= time || isUserHidden(userId)) usersById.delete(userId);
         });
-        previewsByPathId.forEach(({ expiryTime }, pathId) => {
-            if (expiryTime <= time || isPathCommitted(pathId)) previewsByPathId.delete(pathId);
+        previewsByPathId.forEach(({ expiryTime, preview }, pathId) => {
+            const hasExpired = expiryTime <= time || !usersById.has(preview.userId);
+            if (hasExpired || isPathCommitted(pathId)) previewsByPathId.delete(pathId);
         });
 
         const tracked = [...usersById.values(), ...previewsByPathId.values()];
@@ -89,6 +92,7 @@ export const createPresenceReceiver = (
         receiveEntries: (entries) => {
             const time = clock.getTime();
             entries.forEach((entry) => {
+                if (isUserHidden(entry.userId)) return;
                 trackUser(entry, time);
                 trackStroke(entry, time);
             });
@@ -97,6 +101,7 @@ export const createPresenceReceiver = (
         removeCommittedPreviews: () => {
             if (previewsByPathId.size > 0) publishState();
         },
+        removeHiddenUsers: publishState,
         clear: () => {
             usersById.clear();
             previewsByPathId.clear();

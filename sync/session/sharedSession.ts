@@ -1,4 +1,5 @@
 import { createStore } from '@/engine/store';
+import { ConnectionRequiredError } from '@/sync/connectionRequiredError';
 import { createEmitter } from '@/sync/emitter';
 import type { Catalog } from '@/sync/library/catalog';
 import { getViewKey, type LibraryContext } from '@/sync/library/context';
@@ -45,10 +46,9 @@ export const createSharedSession = (
     let isSuspended = false;
     let movedToDrawingId: string | null = null;
 
-    const presence = createPresence(context.ports, {
+    const presence = createPresence(context, {
         drawingId,
         status,
-        getUserId: context.getUserId,
         isPathPending: (pathId) => {
             const operations = drawing?.parts.replica?.state.getOperationsOn(pathId) ?? [];
             return operations.some(({ syncState }) => syncState !== 'failed');
@@ -95,7 +95,7 @@ export const createSharedSession = (
         const { replica, content, client } = drawing.parts;
         const hasFailure = getFailureCount(context, drawing) > 0;
         if (phase === 'downloading' && (client ? hasRepeatedFailures : hasFailure)) {
-            throw new Error(`Drawing ${drawingId} cannot be downloaded`);
+            throw new ConnectionRequiredError(`Drawing ${drawingId} cannot be downloaded`);
         }
         const isCatchingUp = client && !client.hasCaughtUp() && !hasFailure && !isSuspended;
         const isLoaded = replica && content?.getPhase() === 'complete' && !isCatchingUp;

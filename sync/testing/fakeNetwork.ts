@@ -34,11 +34,14 @@ export const createFakeNetwork = (
     const requests: { name: string; payload: unknown }[] = [];
     let userId: string | null = null;
     let socket: ServerSocket | null = null;
+    let isKilled = false;
     let cancelReconnect = () => {};
 
     const deliverMessage = (message: Message, onDelivery: () => void) =>
         conditions.getDelays(message).forEach((delayMs) => {
-            void waitForDelay(clock, delayMs).then(() => conditions.isOnline && onDelivery());
+            void waitForDelay(clock, delayMs).then(() => {
+                if (conditions.isOnline && !isKilled) onDelivery();
+            });
         });
 
     const sendRequest = <Payload, Result>(
@@ -159,7 +162,10 @@ export const createFakeNetwork = (
             if (isOnline) realtime.reconnect();
             else closeSocket(1);
         },
-        /** Closes the server's end without telling the client, as when the process is killed. */
-        dropSocket: () => socket && server.sockets.delete(socket),
+        /** Stops all traffic without telling the client, whose process no longer runs. */
+        kill: () => {
+            isKilled = true;
+            if (socket) server.sockets.delete(socket);
+        },
     };
 };

@@ -21,7 +21,6 @@ const createSimulatedUser = (world: TestWorld, device: TestDevice, drawingId: st
     const persistedChangeSets: ChangeSet[] = [];
     const violations: string[] = [];
     let session: DrawingSession | null = null;
-    let writesUntilKill = Infinity;
 
     device.disk.onWrite = () => {
         unwrittenChangeSets.forEach((changeSet) => {
@@ -30,8 +29,6 @@ const createSimulatedUser = (world: TestWorld, device: TestDevice, drawingId: st
             unwrittenChangeSets.delete(changeSet);
             persistedChangeSets.push(changeSet);
         });
-        writesUntilKill -= 1;
-        if (writesUntilKill === 0) device.kill();
     };
 
     const restartApp = () => {
@@ -88,7 +85,7 @@ const createSimulatedUser = (world: TestWorld, device: TestDevice, drawingId: st
             device.conditions.getDelays = () => [0];
             device.disk.getDelayMs = () => 0;
             device.storage.faults.isDiskFull = false;
-            writesUntilKill = Infinity;
+            device.killAfterWrites(Infinity);
             if (!device.isAlive()) restartApp();
             device.network.setOnline(true);
         },
@@ -99,7 +96,7 @@ const createSimulatedUser = (world: TestWorld, device: TestDevice, drawingId: st
                 [3, closeDrawing],
                 [4, () => device.network.setOnline(random() < 0.7)],
                 [2, () => (device.storage.faults.isDiskFull = random() < 0.25)],
-                [2, () => (writesUntilKill = 1 + Math.floor(random() * 5))],
+                [2, () => device.killAfterWrites(1 + Math.floor(random() * 5))],
                 [1, restartApp],
             ])();
         },
@@ -111,11 +108,6 @@ export const runSimulation = async (seed: number) => {
     const world = createTestWorld(seed);
     const { clock, server, random } = world;
     server.options.pageSize = 5;
-    const hasRejections = seed % 3 === 0;
-    if (hasRejections) {
-        server.options.getRejection = ({ id }) =>
-            id.startsWith('0') ? buildErrorBody(422, 'validation_failed') : null;
-    }
 
     const devices = await Promise.all(USER_IDS.map(world.addDevice));
     const drawingId = await world.createOnlineDrawing(devices[0]);
@@ -124,6 +116,12 @@ export const runSimulation = async (seed: number) => {
     session.close();
     await clock.advanceTime(0);
     for (const device of devices.slice(1)) await world.joinDrawing(device, drawingId);
+
+    const hasRejections = seed % 3 === 0;
+    if (hasRejections) {
+        server.options.getRejection = ({ id }) =>
+            id.startsWith('0') ? buildErrorBody(422, 'validation_failed') : null;
+    }
 
     const users = devices.map((device) => createSimulatedUser(world, device, drawingId));
     users.forEach((user) => user.startFaults());

@@ -20,6 +20,7 @@ export const createTestDevice = (environment: DeviceEnvironment, userId: string 
 
     const startProcess = () => {
         let isAlive = true;
+        let writesUntilKill = Infinity;
         const clock: Clock = {
             getTime: environment.clock.getTime,
             startTimer: (callback, delayMs) =>
@@ -33,6 +34,8 @@ export const createTestDevice = (environment: DeviceEnvironment, userId: string 
             },
             onWrite: async () => {
                 disk.onWrite();
+                writesUntilKill -= 1;
+                if (writesUntilKill === 0) kill();
                 if (!isAlive) await waitForever();
             },
         });
@@ -48,9 +51,12 @@ export const createTestDevice = (environment: DeviceEnvironment, userId: string 
 
         const kill = () => {
             isAlive = false;
-            network.dropSocket();
+            network.kill();
         };
-        return { storage, network, library, kill, isAlive: () => isAlive };
+        const killAfterWrites = (writeCount: number) => {
+            writesUntilKill = writeCount;
+        };
+        return { storage, network, library, kill, killAfterWrites, isAlive: () => isAlive };
     };
 
     const device = {
