@@ -9,6 +9,7 @@ export type ApiConnection = {
     baseUrl: string;
     fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
     getToken: () => string | null;
+    responseTimeoutMs?: number;
     /** Called when the server refuses `token` as expired, revoked or suspended. */
     onTokenRejected?: (token: string, error: ServerError) => void;
 };
@@ -52,7 +53,7 @@ export const sendRequest = async <Body>(
     request: Request,
     readBody: (response: Response) => Promise<Body>,
 ): Promise<Body> => {
-    const { fetch, getToken } = connection;
+    const { fetch, getToken, responseTimeoutMs = RESPONSE_TIMEOUT_MS } = connection;
     const token = getToken();
     for (const [name, value] of Object.entries(getAuthorizationHeaders(token))) {
         request.headers.set(name, value);
@@ -61,7 +62,7 @@ export const sendRequest = async <Body>(
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     request.signal.addEventListener('abort', abortRequest);
-    let timer = setTimeout(abortRequest, RESPONSE_TIMEOUT_MS);
+    let timer = setTimeout(abortRequest, responseTimeoutMs);
 
     try {
         const response = await fetch(request, { signal: controller.signal });

@@ -4,16 +4,24 @@ import { AppState } from 'react-native';
 import { createApiClient, type ApiClient } from '@/api/client';
 import type { ApiConnection } from '@/api/connection';
 import { createImageTransfer } from '@/api/imageTransfer';
+import { createPaletteApi } from '@/api/paletteApi';
 import { createRealtimeConnection } from '@/api/realtime/connection';
 import { createDrawingApi } from '@/api/realtime/drawingApi';
 import { systemClock } from '@/api/realtime/systemClock';
 import { createAuthStore, type AuthStore } from '@/context/authStore';
+import { createPreferenceStore, type PreferenceStore } from '@/context/preferenceStore';
 import { createQueryClient, persistUserQueries } from '@/context/queryCache';
+import { subscribeToRoomEvents } from '@/context/roomQueries';
 import { createSignInPrompt, type SignInPrompt } from '@/context/signInPrompt';
 import type { DeviceServices } from '@/services/types';
 import { createDrawingLibrary } from '@/sync/library/drawingLibrary';
 import type { DrawingLibrary } from '@/sync/library/types';
+import { createPaletteLibrary } from '@/sync/palettes/paletteLibrary';
+import type { PaletteLibrary } from '@/sync/palettes/types';
 import type { RealtimeConnection } from '@/sync/protocol/types';
+import { ignoreError } from '@/sync/scheduling/tasks';
+
+const LONG_TIMEOUT_MS = 120_000;
 
 /** The app's long-lived objects. They live outside React, so a render error loses no work. */
 export type AppRuntime = {
@@ -21,16 +29,20 @@ export type AppRuntime = {
     auth: AuthStore;
     /** Sends the current user's token. */
     api: ApiClient;
+    /** Like `api`, for a call whose work on the server grows with the size of a drawing. */
+    longTimeoutApi: ApiClient;
     /** Creates a client for a token that is not the current one, as during sign-in and sign-out. */
     createTokenClient: (token: string | null) => ApiClient;
     realtime: RealtimeConnection;
     library: DrawingLibrary;
+    palettes: PaletteLibrary;
+    preferences: PreferenceStore;
     queryClient: QueryClient;
     signInPrompt: SignInPrompt;
 };
 
 /** Switches the drawings and the query cache in the same tick as the token that requests use. */
-const subscribeToAccountChanges = ({ services, auth, library, queryClient }: AppRuntime): void => {
+const subscribeToAccountChanges = ({ services, auth, library, palettes, queryClient }: AppRuntime): void => {
     let previousState = auth.getState();
     let eraseUserQueries: (() => void) | null = null;
 
@@ -43,6 +55,7 @@ const subscribeToAccountChanges = ({ services, auth, library, queryClient }: App
         void library.setCurrentUser(
             state.user && state.token ? { id: state.user.id, token: state.token } : null,
         );
+        palettes.setCurrentUser(state.user?.id ?? null);
         if (user?.id === state.user?.id) {
             void queryClient.invalidateQueries();
             return;
@@ -54,17 +67,22 @@ const subscribeToAccountChanges = ({ services, auth, library, queryClient }: App
     });
 };
 
-const subscribeToDeviceChanges = ({ services, realtime }: AppRuntime): void => {
+const subscribeToDeviceChanges = ({ services, realtime, palettes }: AppRuntime): void => {
+    const resumeSync = (): void => {
+        realtime.reconnect();
+        palettes.refreshPalettes().catch(ignoreError);
+    };
+
     services.network.subscribe((isOnline) => {
         onlineManager.setOnline(isOnline);
-        if (isOnline) realtime.reconnect();
+        if (isOnline) resumeSync();
     });
 
     AppState.addEventListener('change', (appState) => {
         const isActive = appState === 'active';
         focusManager.setFocused(isActive);
         // The socket's backoff timer does not run in the background.
-        if (isActive) realtime.reconnect();
+        if (isActive) resumeSync();
     });
 };
 
@@ -95,14 +113,22 @@ export const startAppRuntime = (services: DeviceServices): AppRuntime => {
         services,
         auth,
         api,
+        longTimeoutApi: createApiClient({ ...connection, responseTimeoutMs: LONG_TIMEOUT_MS }),
         createTokenClient: (token) => createApiClient({ ...connection, getToken: () => token }),
         realtime,
         library,
+        palettes: createPaletteLibrary({
+            storage: services.storage,
+            api: createPaletteApi(api),
+            clock: systemClock,
+        }),
+        preferences: createPreferenceStore(services.storage),
         queryClient: createQueryClient(),
         signInPrompt: createSignInPrompt(),
     };
     subscribeToAccountChanges(runtime);
     subscribeToDeviceChanges(runtime);
+    subscribeToRoomEvents(realtime, runtime.queryClient);
     void auth.restoreSession();
     return runtime;
 };

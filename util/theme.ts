@@ -22,6 +22,9 @@ export const colors = {
     danger: '#CC4400',
     dangerBand: '#3D1E16',
     dangerText: '#FFC2C2',
+    /** A failure's icon and caption on a bar. */
+    alert: '#FF6B5E',
+    swatchOutline: '#FFFFFF40',
     text: '#FFFFFF',
     secondaryText: '#A4A4A4',
     darkText: '#000000',
@@ -53,10 +56,12 @@ export const sizes = {
     smallIcon: 16,
     icon: 20,
     largeIcon: 24,
+    swatch: 30,
     border: 2,
     /** Forms and row groups stop growing at this width on a tablet. */
     maxContentWidth: 640,
     thumbnailAspectRatio: 4 / 3,
+    rowThumbnailWidth: 100,
 } as const;
 
 /** Controls that are drawn on the canvas. */
@@ -85,6 +90,7 @@ export const typography = {
     body: { fontSize: 16, lineHeight: 22 },
     caption: { fontSize: 14, lineHeight: 19 },
     captionStrong: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+    barCaption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
 /** The limit of the system's text scaling inside bars, whose height is fixed. */

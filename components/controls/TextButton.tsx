@@ -18,6 +18,8 @@ const VARIANT_COLORS = {
 
 type TextButtonProps = {
     label: string;
+    /** What a screen reader announces, when `label` alone is ambiguous. */
+    accessibilityLabel?: string;
     onPress: () => void;
     variant?: keyof typeof VARIANT_COLORS;
     icon?: LucideIcon;
@@ -30,6 +32,7 @@ type TextButtonProps = {
 
 const TextButton = ({
     label,
+    accessibilityLabel = label,
     onPress,
     variant = 'primary',
     icon: Icon,
@@ -42,7 +45,7 @@ const TextButton = ({
 
     return (
         <Touchable
-            label={label}
+            label={accessibilityLabel}
             aria-busy={isLoading}
             isDisabled={isDisabled || isLoading}
             onPress={() => onPress()}

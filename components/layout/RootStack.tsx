@@ -7,6 +7,7 @@ import { DELETE_ACCOUNT_KEY } from '@/hooks/mutations/useDeleteAccount';
 import { useCurrentUserQuery } from '@/hooks/queries/useCurrentUserQuery';
 import { useAuth } from '@/hooks/useAuth';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
+import { useHideBlockedUsers } from '@/hooks/useHideBlockedUsers';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
@@ -24,6 +25,7 @@ const RootStack = (): ReactElement => {
     const { showToast } = useToast();
     const requireSignIn = useRequireSignIn();
     useCurrentUserQuery();
+    useHideBlockedUsers();
 
     useEffect(() => {
         // Deleting the account revokes its token, which the socket can report before the response.

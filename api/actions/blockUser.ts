@@ -1,0 +1,5 @@
+import type { ApiClient } from '@/api/client';
+
+export const blockUser = async (api: ApiClient, userId: string): Promise<void> => {
+    await api.PUT('/blocks/{userId}', { params: { path: { userId } } });
+};
