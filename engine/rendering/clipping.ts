@@ -4,26 +4,13 @@ import {
     getPolylineBounds,
     intersectsBounds,
 } from '@/engine/geometry/bounds';
+import { sliceSegment } from '@/engine/geometry/cutting';
 import { clampNumber } from '@/engine/geometry/numbers';
 import { SEGMENT_STRIDE } from '@/engine/geometry/spline';
 import type { Bounds, Point, Spline } from '@/engine/geometry/types';
 
 /** A visible segment is subdivided until it stays within this many points of the clip bounds. */
 export const MAX_OVERHANG = 512;
-
-const bisectSegment = (segment: Spline): [Spline, Spline] => {
-    const first = segment.slice();
-    const second = segment.slice();
-    for (let axis = 0; axis < 2; axis++) {
-        const middle = (segment[2 + axis] + segment[4 + axis]) / 2;
-        first[2 + axis] = (segment[axis] + segment[2 + axis]) / 2;
-        second[4 + axis] = (segment[4 + axis] + segment[6 + axis]) / 2;
-        first[4 + axis] = (first[2 + axis] + middle) / 2;
-        second[2 + axis] = (second[4 + axis] + middle) / 2;
-        first[6 + axis] = second[axis] = (first[4 + axis] + second[2 + axis]) / 2;
-    }
-    return [first, second];
-};
 
 /** Visits, in order, segments that are either near `clipBounds` or wholly on one side of them. */
 const visitSegments = (
@@ -36,7 +23,8 @@ const visitSegments = (
         const bounds = getPolylineBounds(segment);
         if (!intersectsBounds(clipBounds, bounds)) visit(segment, false);
         else if (containsBounds(overhangBounds, bounds)) visit(segment, true);
-        else bisectSegment(segment).forEach(visitSegment);
+        else
+            [0, 0.5].forEach((start) => visitSegment(sliceSegment(segment, 0, start, start + 0.5)));
     };
     for (let offset = 0; offset + 2 < spline.length; offset += SEGMENT_STRIDE) {
         visitSegment(spline.slice(offset, offset + SEGMENT_STRIDE + 2));

@@ -1,4 +1,5 @@
 import type { Bounds, Point } from '@/engine/geometry/types';
+import { interpolatePoints } from '@/engine/geometry/vectors';
 import type { Size } from '@/engine/viewport/camera';
 
 /** Five cells are under one megapixel at a pixel ratio of 3. In points. */
@@ -55,8 +56,7 @@ const appendCurve = (
         if (isOutside) return previousData;
 
         const [start, control, end] = points.map((point) => formatPoint(point, cell));
-        if (start === end)
-            return previousData.endsWith(` ${end}`) ? previousData : `${previousData}M${end}h.01`;
+        if (start === control && control === end) return previousData || `M${end}h.01`;
         const move = previousData.endsWith(` ${start}`) ? '' : `M${start}`;
         return `${previousData}${move}Q${control} ${end}`;
     });
@@ -81,7 +81,7 @@ export const extendLiveStroke = (
 ): LiveStroke => {
     'worklet';
     const { lastSample } = stroke;
-    const curveEnd = { x: (lastSample.x + sample.x) / 2, y: (lastSample.y + sample.y) / 2 };
+    const curveEnd = interpolatePoints(lastSample, sample, 1 / 2);
     const cellData = appendCurve(stroke, cells, [stroke.curveEnd, lastSample, curveEnd]);
     return { ...stroke, cellData, lastSample: sample, curveEnd };
 };

@@ -1,9 +1,7 @@
+import { IMAGE_PLACEHOLDER_COLOR } from '@/engine/constants';
 import type { PathRecord } from '@/engine/document/types';
 import { clampNumber, roundNumber } from '@/engine/geometry/numbers';
 import type { Paint, Region } from '@/engine/rendering/types';
-
-/** Stands for an image that is too small for a view of its own, or whose file is missing. */
-export const IMAGE_PLACEHOLDER_COLOR = '#D0D4DC';
 
 const MAX_SURFACE_STROKE_WIDTH = 4096;
 

@@ -49,7 +49,7 @@ export type SceneRenderer = {
     setOverrides(overrides: PathOverrides): void;
     /**
      * Calls `callback` in the task that first publishes a scene whose visible tiles hold every
-     * change made so far. Those tiles are published together.
+     * change made before the next frame. Those tiles are published together.
      */
     callWhenRendered(callback: () => void): void;
     /** Follows the document and the viewport until the returned function is called. */
@@ -64,7 +64,8 @@ type TileJob = Readonly<{
     startTimeMs: number;
 }>;
 
-type Waiter = Readonly<{ editVersion: number; callback: () => void }>;
+/** `editVersion` is Infinity until the waiter's first frame. */
+type Waiter = { editVersion: number; readonly callback: () => void };
 
 export const createSceneRenderer = (options: SceneRendererOptions): SceneRenderer => {
     const { document, viewport, pixelRatio, scheduler } = options;
@@ -144,6 +145,9 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
     };
 
     const frameTask = createFrameTask(scheduler, () => {
+        waiters.forEach((waiter) => {
+            waiter.editVersion = Math.min(waiter.editVersion, editVersion);
+        });
         const hasWork = planTiles();
         const isCovered = !generation.visibleTiles.some(isUnplanned);
         const oldestEditVersion = getEditedTiles()[0]?.oldestEditVersion ?? Infinity;
@@ -196,7 +200,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
             if (boundsList.length > 0) invalidateBounds(boundsList);
         },
         callWhenRendered: (callback) => {
-            waiters.push({ editVersion, callback });
+            waiters.push({ editVersion: Infinity, callback });
             frameTask.request();
         },
         start: () => {

@@ -1,16 +1,17 @@
-import simplify from 'simplify-js';
-
+import { IMAGE_PLACEHOLDER_COLOR } from '@/engine/constants';
 import { getPathSpline } from '@/engine/document/paths';
 import type { PathRecord } from '@/engine/document/types';
 import {
     containsBounds,
     expandBounds,
     getBoundsCenter,
+    getBoundsExtent,
     getCircleBounds,
     getPolylineBounds,
     uniteBounds,
 } from '@/engine/geometry/bounds';
 import { formatPolylineData, formatSplineData } from '@/engine/geometry/pathData';
+import { simplifyPolyline } from '@/engine/geometry/polyline';
 import {
     countFlatteningSteps,
     flattenSpline,
@@ -18,14 +19,9 @@ import {
     SEGMENT_STRIDE,
 } from '@/engine/geometry/spline';
 import { transformPoint } from '@/engine/geometry/transform';
-import type { Bounds, Point, Polyline, Spline } from '@/engine/geometry/types';
+import type { Bounds, Spline } from '@/engine/geometry/types';
 import { clipFill, clipStroke } from '@/engine/rendering/clipping';
-import {
-    createDotPaint,
-    createPaint,
-    createStrokePaint,
-    IMAGE_PLACEHOLDER_COLOR,
-} from '@/engine/rendering/paints';
+import { createDotPaint, createPaint, createStrokePaint } from '@/engine/rendering/paints';
 import type { Paint, Region, ShapeItem } from '@/engine/rendering/types';
 
 const COORDINATE_DECIMALS = 1;
@@ -42,16 +38,6 @@ const getClipBounds = ({ size }: Region, strokeWidth: number): Bounds =>
         { minX: 0, minY: 0, maxX: size.width, maxY: size.height },
         strokeWidth / 2 + ANTIALIASING_MARGIN,
     );
-
-const simplifyPolyline = (polyline: Polyline, tolerance: number): Polyline => {
-    const points: Point[] = [];
-    for (let index = 0; index < polyline.length; index += 2) {
-        points.push({ x: polyline[index], y: polyline[index + 1] });
-    }
-    const simplifiedPolyline: number[] = [];
-    simplify(points, tolerance, true).forEach(({ x, y }) => simplifiedPolyline.push(x, y));
-    return simplifiedPolyline;
-};
 
 /** Writes a polyline when it takes fewer points than the curve. Round caps close a contour. */
 const formatOutline = (spline: Spline, region: Region): string => {
@@ -104,7 +90,7 @@ export const createOutlineItems = (path: PathRecord, region: Region): ShapeItem[
 
 /** Returns the longer side of the bounds of `path`, in points at `zoom`. */
 export const getPathExtent = ({ bounds }: PathRecord, zoom: number): number =>
-    Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) * zoom;
+    getBoundsExtent(bounds) * zoom;
 
 export const createDotItem = (path: PathRecord, region: Region): ShapeItem => {
     const center = transformPoint(region.projection, getBoundsCenter(path.bounds));

@@ -1,4 +1,4 @@
-import { containsBounds, expandBounds } from '@/engine/geometry/bounds';
+import { containsBounds, expandBounds, getBoundsArea } from '@/engine/geometry/bounds';
 import type { Bounds } from '@/engine/geometry/types';
 import type { Size } from '@/engine/viewport/camera';
 
@@ -19,8 +19,7 @@ export const snapToTiles = (bounds: Bounds): Bounds => ({
 
 /** `tiledBounds` is a result of `snapToTiles`. */
 export const countTiles = (tiledBounds: Bounds): number =>
-    ((tiledBounds.maxX - tiledBounds.minX) * (tiledBounds.maxY - tiledBounds.minY)) /
-    TILE_SIZE ** 2;
+    getBoundsArea(tiledBounds) / TILE_SIZE ** 2;
 
 /** Returns how many tiles a screen of `size` and its margin can touch. */
 export const getMaxTileCount = (size: Size): number => {

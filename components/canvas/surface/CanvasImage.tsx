@@ -3,12 +3,12 @@ import { memo, useEffect, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { IMAGE_PLACEHOLDER_COLOR } from '@/engine/constants';
 import type { PathRecord, ReadonlyDocument } from '@/engine/document/types';
 import type { Editor } from '@/engine/editor/types';
 import { IDENTITY_TRANSFORM, multiplyTransforms } from '@/engine/geometry/transform';
 import type { Transform } from '@/engine/geometry/types';
 import { getImageSize } from '@/engine/rendering/imageResolution';
-import { IMAGE_PLACEHOLDER_COLOR } from '@/engine/rendering/paints';
 import type { Camera } from '@/engine/viewport/camera';
 import type { DrawingImages } from '@/sync/session/types';
 

@@ -16,8 +16,8 @@ import type { Worklet } from '@/util/worklet';
 
 import type { CanvasCamera } from '@/hooks/canvas/surface/useCanvasCamera';
 
-/** Timers on the UI runtime are aligned to frames, and can fire this much early. */
-const TIMER_TOLERANCE_MS = 20;
+/** A timer can fire slightly before `performance.now()` has advanced by its delay. */
+const HOLD_TIMER_DELAY_MS = HOLD_DELAY_MS + 5;
 
 const getChangedPointers = (event: GestureTouchEvent): Pointer[] => {
     'worklet';
@@ -32,6 +32,7 @@ export const useSurfaceGesture = (
     onEffect?: Worklet<(effect: TouchEffect) => void>,
 ): ManualGesture => {
     const touchState = useSharedValue(IDLE_TOUCH_STATE);
+    const holdTimerId = useSharedValue<ReturnType<typeof setTimeout> | undefined>(undefined);
 
     const dispatchInput = (input: TouchInput): void => {
         'worklet';
@@ -49,6 +50,15 @@ export const useSurfaceGesture = (
         return phase.name === 'tool' ? phase.holdTimeMs : null;
     };
 
+    const dispatchMove = (pointers: Pointer[]): void => {
+        'worklet';
+        const previousHoldTimeMs = getHoldTime();
+        dispatchInput({ type: 'move', pointers });
+        if (getHoldTime() === previousHoldTimeMs) return;
+        clearTimeout(holdTimerId.get());
+        holdTimerId.set(setTimeout(() => dispatchInput({ type: 'tick' }), HOLD_TIMER_DELAY_MS));
+    };
+
     return useManualGesture({
         testID: 'surface',
         // On Android, the first touch event still has the pointer type of the previous gesture.
@@ -64,14 +74,7 @@ export const useSurfaceGesture = (
         onTouchesMove: (event) => {
             'worklet';
             if (event.state === State.BEGAN) GestureStateManager.activate(event.handlerTag);
-            const previousHoldTimeMs = getHoldTime();
-            dispatchInput({ type: 'move', pointers: getChangedPointers(event) });
-            if (getHoldTime() !== previousHoldTimeMs) {
-                setTimeout(
-                    () => dispatchInput({ type: 'tick' }),
-                    HOLD_DELAY_MS + TIMER_TOLERANCE_MS,
-                );
-            }
+            dispatchMove(getChangedPointers(event));
         },
         onTouchesUp: (event) => {
             'worklet';
