@@ -19,20 +19,24 @@ type Fixtures = {
     member: Member;
 };
 
-const appFiles = new Map<string, { body: Buffer; contentType: string }>();
+const appFiles = new Map<string, { body: Buffer | string; contentType?: string }>();
+
+const fetchAppFile = async (url: string) => {
+    const response = await fetch(url);
+    if (!response.ok) throw new Error(`GET ${url} failed: ${await response.text()}`);
+
+    const contentType = response.headers.get('Content-Type') ?? undefined;
+    if (url !== APP_URL) return { contentType, body: Buffer.from(await response.arrayBuffer()) };
+
+    const styledHead = `<style>${process.env.E2E_PREVIEW_CSS}</style></head>`;
+    return { contentType, body: (await response.text()).replace('</head>', styledHead) };
+};
 
 /** Serves the app's own files from memory, so that it starts offline like an installed app. */
 const serveAppFiles = (context: BrowserContext) =>
     context.route(`${APP_URL}/**`, async (route) => {
         const url = route.request().isNavigationRequest() ? APP_URL : route.request().url();
-        if (!appFiles.has(url)) {
-            const response = await fetch(url);
-            if (!response.ok) throw new Error(`GET ${url} failed: ${await response.text()}`);
-            appFiles.set(url, {
-                body: Buffer.from(await response.arrayBuffer()),
-                contentType: response.headers.get('Content-Type') ?? 'application/octet-stream',
-            });
-        }
+        if (!appFiles.has(url)) appFiles.set(url, await fetchAppFile(url));
         await route.fulfill(appFiles.get(url));
     });
 
