@@ -28,8 +28,10 @@ const TabsLayout = (): ReactElement => {
 
     return (
         <Tabs screenOptions={{ headerShown: false }} tabBar={renderBars}>
-            {/* Listed so that it is the first route, to which Android's back button returns. */}
             <Tabs.Screen name="index" />
+            <Tabs.Screen name="community" />
+            <Tabs.Screen name="palettes" />
+            <Tabs.Screen name="account" />
         </Tabs>
     );
 };
