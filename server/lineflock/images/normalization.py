@@ -33,9 +33,8 @@ def normalize_image(stream: IO[bytes]) -> NormalizedImage:
         source = Image.open(stream, formats=ACCEPTED_FORMATS)
         image = decode_image(source)
     except UnidentifiedImageError as error:
-        raise ApiError(
-            415, "unsupported_image_format", "The file is not a JPEG, PNG or HEIC image."
-        ) from error
+        message = "The file is not a JPEG, PNG or HEIC image, or its header is truncated."
+        raise ApiError(415, "unsupported_image_format", message) from error
     except DECODING_ERRORS as error:
         raise ApiError(422, "corrupt_image", "The image file is truncated or corrupt.") from error
 
