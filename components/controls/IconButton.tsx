@@ -17,6 +17,7 @@ type IconButtonProps = {
     color?: string;
     /** Draws the accent rectangle behind the icon. */
     isSelected?: boolean;
+    'aria-expanded'?: boolean;
     isDisabled?: boolean;
     badgeCount?: number;
     style?: StyleProp<ViewStyle>;

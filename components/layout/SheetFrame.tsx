@@ -31,6 +31,8 @@ type SheetFrameProps = {
     scrollableRef?: TrueSheetProps['scrollableRef'];
     /** Stays at the bottom and rises with the keyboard. */
     footer?: ReactNode;
+    /** Turn it off when the content has vertical drags of its own. */
+    isDraggable?: boolean;
     /** When set, a swipe, the back button and the close button call it instead of dismissing. */
     onDismissAttempt?: () => void;
     /** Called when the sheet has finished opening, which is the time to focus a field. */
@@ -45,6 +47,7 @@ const SheetFrame = ({
     heightFraction,
     scrollableRef,
     footer,
+    isDraggable = true,
     onDismissAttempt,
     onPresent,
     children,
@@ -93,6 +96,7 @@ const SheetFrame = ({
             maxContentWidth={sizes.maxContentWidth}
             grabberOptions={GRABBER_OPTIONS}
             accessibilityOptions={{ paneTitle: title }}
+            draggable={isDraggable}
             dismissible={!onDismissAttempt}
             scrollableRef={scrollableRef ?? scrollViewRef}
             header={header}

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 export const DELETE_ACCOUNT_KEY = ['deleteAccount'];
 
 export const useDeleteAccount = (): UseMutationResult<void, Error, string> => {
-    const { api, auth, library } = useRuntime();
+    const { api, auth, library, palettes } = useRuntime();
 
     return useMutation({
         mutationKey: DELETE_ACCOUNT_KEY,
@@ -14,6 +14,7 @@ export const useDeleteAccount = (): UseMutationResult<void, Error, string> => {
             await deleteAccount(api);
             await auth.endSession();
             await library.removeUserData(userId);
+            await palettes.removeUserData(userId);
         },
     });
 };
