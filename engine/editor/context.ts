@@ -84,9 +84,9 @@ export const createEditorContext = (
         });
 
     const commitCheckedEdits = (edits: readonly Edit[]): HistoryEntry | null => {
-        const refusal = state.getState().isReadOnly
-            ? 'read_only'
-            : findExceededLimit(document, edits);
+        // A stroke that began in time is committed, so that it reaches the offline copy.
+        const isRefused = state.getState().isReadOnly && !overlay.getState().activeStroke;
+        const refusal = isRefused ? 'read_only' : findExceededLimit(document, edits);
         if (refusal) {
             reportRefusal(refusal);
             return null;

@@ -7,6 +7,12 @@ import type { LayerCommands } from '@/engine/editor/types';
 import { clampNumber } from '@/engine/geometry/numbers';
 import { normalizeText } from '@/engine/text';
 
+/** Takes `name` as it was typed. */
+export const isLayerNameValid = (name: string): boolean => {
+    const { length } = [...normalizeText(name)];
+    return length > 0 && length <= MAX_LAYER_NAME_LENGTH;
+};
+
 export const createLayerCommands = (context: EditorContext): LayerCommands => {
     const findLayer = (layerId: string): Layer | undefined =>
         context.document.getLayers().find((layer) => layer.id === layerId);
@@ -22,12 +28,9 @@ export const createLayerCommands = (context: EditorContext): LayerCommands => {
         setActiveLayer: (layerId) => {
             if (findLayer(layerId)) context.updateState({ activeLayerId: layerId });
         },
-        renameLayer: (layerId, input) => {
-            const name = normalizeText(input);
-            if (name === '' || [...name].length > MAX_LAYER_NAME_LENGTH) {
-                return context.reportRefusal('layer_name_invalid');
-            }
-            updateLayer(layerId, { name });
+        renameLayer: (layerId, name) => {
+            if (isLayerNameValid(name)) updateLayer(layerId, { name: normalizeText(name) });
+            else context.reportRefusal('layer_name_invalid');
         },
         setLayerVisible: (layerId, visible) => updateLayer(layerId, { visible }),
         setLayerLocked: (layerId, locked) => updateLayer(layerId, { locked }),

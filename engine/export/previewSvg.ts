@@ -16,13 +16,17 @@ export type PreviewOptions = ContentOptions &
         width: number;
         height: number;
         padding: number;
+        /** Shows only this layer, framed as the whole drawing is. */
+        layerId?: string;
+        /** Beyond this count, the smallest paths are left out. */
+        maxPathCount?: number;
         /** Returns the address of a small copy of an image. Without one, it is a grey rectangle. */
         loadImageHref?: (imageUrl: string) => Promise<string | null>;
     }>;
 
 /** The paths of a preview, without its images, take at most this many characters. */
 export const MAX_PREVIEW_LENGTH = 150_000;
-const MAX_PREVIEW_PATH_COUNT = 1_200;
+const DEFAULT_MAX_PATH_COUNT = 1_200;
 const MAX_PREVIEW_IMAGE_COUNT = 8;
 
 /** All three are in units of the SVG. */
@@ -54,6 +58,7 @@ const selectLargestPaths = async (
     pathsByLayer: PathRecord[][],
     options: PreviewOptions,
 ): Promise<PathRecord[]> => {
+    const { maxPathCount = DEFAULT_MAX_PATH_COUNT } = options;
     const sizeClasses = Array.from({ length: 33 }, (): PathRecord[] => []);
     for (const paths of pathsByLayer) {
         await options.yieldIfDue();
@@ -61,7 +66,7 @@ const selectLargestPaths = async (
     }
     const selectedPaths: PathRecord[] = [];
     sizeClasses.forEach((paths) => {
-        const count = Math.min(paths.length, MAX_PREVIEW_PATH_COUNT - selectedPaths.length);
+        const count = Math.min(paths.length, maxPathCount - selectedPaths.length);
         for (let index = 0; index < count; index++) {
             selectedPaths.push(paths[Math.floor((index * paths.length) / count)]);
         }
@@ -91,14 +96,14 @@ export const createPreviewSvg = async (
     document: ReadonlyDocument,
     options: PreviewOptions,
 ): Promise<string | null> => {
-    const { width, height, hasHiddenLayers } = options;
+    const { width, height, hasHiddenLayers, layerId } = options;
     const bounds = getExportBounds(document, hasHiddenLayers);
     if (!bounds) return null;
 
     const projection = createProjection(bounds, options);
-    const pathsByLayer = getExportLayers(document, hasHiddenLayers).map((layer) =>
-        document.getLayerPaths(layer.id),
-    );
+    const pathsByLayer = getExportLayers(document, hasHiddenLayers)
+        .filter((layer) => layerId === undefined || layer.id === layerId)
+        .map((layer) => document.getLayerPaths(layer.id));
     const elements = new Map<PathRecord, string>();
     let length = 0;
     let imageCount = 0;

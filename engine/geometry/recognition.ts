@@ -28,6 +28,10 @@ const MAX_GAP_RATIO = 0.2;
 const ALIGNMENT_ANGLE = (9 * Math.PI) / 180;
 /** Radii within this ratio of each other become equal, which gives a circle or a square. */
 const EQUAL_RADII_RATIO = 1.12;
+/** A thinner loop is a line that was retraced. */
+const MAX_ASPECT_RATIO = 15;
+
+const getAspectRatio = ({ x, y }: Point): number => Math.max(x / y, y / x);
 
 const getMean = (values: number[]): number =>
     values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -71,6 +75,7 @@ const recognizeClosedShape = (points: Point[], screenAngle: number): Shape | nul
         ...points.slice(-POINT_COUNT / 4).map((point) => getDistance(point, points[0])),
     );
     if (gap > MAX_GAP_RATIO * 2 * getLength(smallestBox.radii)) return null;
+    if (getAspectRatio(smallestBox.radii) > MAX_ASPECT_RATIO) return null;
 
     const rectangleError = getRectangleError(smallestBox);
     const ellipseError = getEllipseError(smallestBox);
@@ -80,7 +85,7 @@ const recognizeClosedShape = (points: Point[], screenAngle: number): Shape | nul
 
     const isAligned = Math.abs(smallestBox.angle - screenAngle) < ALIGNMENT_ANGLE;
     const { angle, center, radii } = isAligned ? measureBox(points, screenAngle) : smallestBox;
-    const hasEqualRadii = Math.max(radii.x / radii.y, radii.y / radii.x) < EQUAL_RADII_RATIO;
+    const hasEqualRadii = getAspectRatio(radii) < EQUAL_RADII_RATIO;
     const cornerOffset = hasEqualRadii ? { x: meanRadius, y: meanRadius } : radii;
     const toCanvas = createRotation(angle);
     return {

@@ -10,7 +10,7 @@ export type Sample = {
     /** The nearest samples that are far enough away for jitter not to dominate their direction. */
     backwardIndex: number;
     forwardIndex: number;
-    /** 1 − cos of the angle that the stroke turns by: 0 when straight, 2 when it reverses. */
+    /** 1 − cos of the stroke's change of direction, or 0 when a support sample is too near. */
     turn: number;
     /** True for the first and the last sample too. */
     isCorner: boolean;
@@ -118,9 +118,11 @@ const normalizeVector = (x: number, y: number): Point => {
 
 /** Returns the unit tangent of the circle through the sample and its two support samples. */
 export const getSmoothTangent = (samples: Sample[], index: number): Point => {
-    const { x, y, backwardIndex, forwardIndex } = samples[index];
+    const { x, y, turn, backwardIndex, forwardIndex } = samples[index];
     const backward = samples[backwardIndex];
     const forward = samples[forwardIndex];
+    if (turn === 0) return normalizeVector(forward.x - backward.x, forward.y - backward.y);
+
     const inX = x - backward.x;
     const inY = y - backward.y;
     const outX = forward.x - x;
