@@ -1,3 +1,4 @@
+import type { PathStyle, ToolOptions } from '@/engine/editor/types';
 import { createStore, type ReadonlyStore } from '@/engine/store';
 import type { KeyValueStorage } from '@/sync/ports';
 import { ignoreError } from '@/sync/scheduling/tasks';
@@ -9,6 +10,8 @@ export type Preferences = Readonly<{
     isStylusOnly: boolean;
     /** Whether the width and opacity sliders are shown. Null leaves it to the window's height. */
     hasStyleSliders: boolean | null;
+    /** As they were last used, in any drawing. */
+    toolSettings: (ToolOptions & { style: PathStyle }) | null;
 }>;
 
 export type PreferenceStore = ReadonlyStore<Preferences> & {
@@ -16,7 +19,11 @@ export type PreferenceStore = ReadonlyStore<Preferences> & {
     updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
 };
 
-const DEFAULT_PREFERENCES: Preferences = { isStylusOnly: false, hasStyleSliders: null };
+const DEFAULT_PREFERENCES: Preferences = {
+    isStylusOnly: false,
+    hasStyleSliders: null,
+    toolSettings: null,
+};
 
 export const createPreferenceStore = (storage: KeyValueStorage): PreferenceStore => {
     const { getState, setState, subscribe } = createStore(DEFAULT_PREFERENCES);

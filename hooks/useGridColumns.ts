@@ -4,14 +4,16 @@ import { sizes } from '@/util/theme';
 
 import { useBarInsets } from '@/hooks/useBarInsets';
 
-const MIN_COLUMN_COUNT = 2;
-const PREFERRED_COLUMN_WIDTH = 210;
+const THUMBNAIL_GRID_OPTIONS = { minColumnCount: 2, preferredColumnWidth: 210 };
 
 /** Divides a `TabPage` into equal columns that follow the window's width. */
-export const useGridColumns = (): { columnCount: number; columnWidth: number } => {
+export const useGridColumns = ({ minColumnCount, preferredColumnWidth } = THUMBNAIL_GRID_OPTIONS): {
+    columnCount: number;
+    columnWidth: number;
+} => {
     const { left, right } = useBarInsets();
     const gridWidth = useWindowDimensions().width - left - right;
-    const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / PREFERRED_COLUMN_WIDTH));
+    const columnCount = Math.max(minColumnCount, Math.floor(gridWidth / preferredColumnWidth));
 
     return { columnCount, columnWidth: (gridWidth - sizes.edge * (columnCount - 1)) / columnCount };
 };

@@ -1,18 +1,28 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { Layer, ReadonlyDocument } from '@/engine/document/types';
 import { colors, opacities, radii, sizes } from '@/util/theme';
 
-import { useLayerPreview } from '@/hooks/canvas/useLayerPreview';
+import { usePreviewSvg } from '@/hooks/usePreviewSvg';
 
-const SIZE = { width: sizes.touchTarget * sizes.thumbnailAspectRatio, height: sizes.touchTarget };
+const SIZE = { width: 60, height: sizes.touchTarget };
+
+/** Each path becomes a native view, so a thumbnail keeps only the layer's largest paths. */
+const PREVIEW_OPTIONS = {
+    ...SIZE,
+    padding: 3,
+    maxPathCount: 80,
+    hasHiddenLayers: true,
+    hasBackground: false,
+};
 
 type LayerThumbnailProps = { document: ReadonlyDocument; layer: Layer };
 
 const LayerThumbnail = ({ document, layer }: LayerThumbnailProps): ReactElement => {
-    const svg = useLayerPreview(document, layer.id);
+    const options = useMemo(() => ({ ...PREVIEW_OPTIONS, layerId: layer.id }), [layer.id]);
+    const svg = usePreviewSvg(document, options);
 
     return (
         <View aria-hidden style={[styles.frame, !layer.visible && styles.hidden]}>

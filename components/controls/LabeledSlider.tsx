@@ -1,10 +1,12 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/util/theme';
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/util/theme';
 
 import AppText from '@/components/controls/AppText';
+
+const BUBBLE_SIZE = 112;
 
 type LabeledSliderProps = {
     label: string;
@@ -14,6 +16,8 @@ type LabeledSliderProps = {
     formatValue: (value: number) => string;
     /** Called once for a drag, when it ends, and for each step that a screen reader makes. */
     onChange: (value: number) => void;
+    /** Draws the dragged value in a bubble above the slider, on the canvas's colour. */
+    renderPreview: (value: number) => ReactNode;
     style?: StyleProp<ViewStyle>;
 };
 
@@ -25,12 +29,23 @@ const LabeledSlider = ({
     maxValue,
     formatValue,
     onChange,
+    renderPreview,
     style,
 }: LabeledSliderProps): ReactElement => {
     const [draggedValue, setDraggedValue] = useState<number | null>(null);
+    const isSlidingRef = useRef(false);
     const valueText = formatValue(draggedValue ?? value);
 
+    const handleSlidingStart = (): void => {
+        isSlidingRef.current = true;
+        setDraggedValue(value);
+    };
+
+    const handleValueChange = (nextValue: number): void =>
+        isSlidingRef.current ? setDraggedValue(nextValue) : onChange(nextValue);
+
     const handleSlidingComplete = (finalValue: number): void => {
+        isSlidingRef.current = false;
         setDraggedValue(null);
         onChange(finalValue);
     };
@@ -60,10 +75,14 @@ const LabeledSlider = ({
                 minimumTrackTintColor={colors.link}
                 maximumTrackTintColor={colors.border}
                 thumbTintColor={colors.text}
-                onValueChange={setDraggedValue}
+                onSlidingStart={handleSlidingStart}
+                onValueChange={handleValueChange}
                 onSlidingComplete={handleSlidingComplete}
                 style={styles.slider}
             />
+            {draggedValue !== null && (
+                <View style={styles.bubble}>{renderPreview(draggedValue)}</View>
+            )}
         </View>
     );
 };
@@ -79,4 +98,18 @@ const styles = StyleSheet.create({
         marginBottom: -spacing.sm,
     },
     slider: { height: sizes.touchTarget },
+    bubble: {
+        position: 'absolute',
+        top: -BUBBLE_SIZE - spacing.sm,
+        alignSelf: 'center',
+        alignItems: 'center',
+        justifyContent: 'center',
+        width: BUBBLE_SIZE,
+        height: BUBBLE_SIZE,
+        borderWidth: spacing.xs,
+        borderColor: colors.card,
+        borderRadius: radii.lg,
+        backgroundColor: colors.canvas,
+        pointerEvents: 'none',
+    },
 });

@@ -61,3 +61,10 @@ export const changeLayers = async (page: Page, ...controlNames: string[]) => {
     }
     await closeSheet(page);
 };
+
+/** `color` is a swatch of the active palette. */
+export const setFillColor = async (page: Page, color: string) => {
+    await getButton(page, 'Fill').tap();
+    await getSheet(page, 'Fill').getByRole('radio', { name: color }).tap();
+    await waitForCanvas(page);
+};

@@ -5,6 +5,7 @@ import { useCanvasCamera } from '@/hooks/canvas/surface/useCanvasCamera';
 import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useEditor } from '@/hooks/canvas/useEditor';
 import { useRefusalToasts } from '@/hooks/canvas/useRefusalToasts';
+import { useSavedToolSettings } from '@/hooks/canvas/useSavedToolSettings';
 import { useDrawingSession } from '@/hooks/useDrawingSession';
 import { useDrawingSummary } from '@/hooks/useDrawingSummary';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
@@ -33,6 +34,7 @@ const Workspace = ({ session, document, editor }: Omit<OpenCanvas, 'camera'>): R
     const { palette, actions } = useDockSheets(canvas);
     const showCopyOffer = useCopyOffer(canvas);
     useRefusalToasts(editor);
+    useSavedToolSettings(editor);
 
     const topBar = (
         <CanvasTopBar

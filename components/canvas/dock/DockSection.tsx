@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { sizes, spacing } from '@/util/theme';
 
 /** Two sections never share a row on a phone held upright. */
-const PREFERRED_WIDTH = 300;
+export const SECTION_WIDTH = 300;
 
 type DockSectionProps = { style?: StyleProp<ViewStyle>; children: ReactNode };
 
@@ -17,7 +17,7 @@ export default DockSection;
 
 const styles = StyleSheet.create({
     section: {
-        flexBasis: PREFERRED_WIDTH,
+        flexBasis: SECTION_WIDTH,
         flexGrow: 1,
         flexShrink: 1,
         flexDirection: 'row',

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_ERASER_SIZE, MIN_ERASER_SIZE } from '@/engine/constants';
-import { spacing } from '@/util/theme';
+import { colors, spacing } from '@/util/theme';
 
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useStore } from '@/hooks/useStore';
 
 import DockSection from '@/components/canvas/dock/DockSection';
+import TipPreview from '@/components/canvas/dock/TipPreview';
 import type { ToolOptionsProps } from '@/components/canvas/dock/types';
 import CommandButton from '@/components/controls/CommandButton';
 import LabeledSlider from '@/components/controls/LabeledSlider';
@@ -42,6 +43,7 @@ const EraserOptions = ({ editor }: ToolOptionsProps): ReactElement => {
                 maxValue={MAX_ERASER_SIZE}
                 formatValue={(value) => formatMessage('style.pixels', { value })}
                 onChange={(size) => editor.setToolOptions({ eraserSize: size })}
+                renderPreview={(size) => <TipPreview size={size} color={colors.canvasHighlight} />}
                 style={styles.slider}
             />
         </DockSection>

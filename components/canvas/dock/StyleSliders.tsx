@@ -8,6 +8,7 @@ import { spacing } from '@/util/theme';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 
 import DockSection from '@/components/canvas/dock/DockSection';
+import TipPreview from '@/components/canvas/dock/TipPreview';
 import LabeledSlider from '@/components/controls/LabeledSlider';
 
 type StyleSlidersProps = {
@@ -33,6 +34,13 @@ const StyleSliders = ({
                     maxValue={MAX_STROKE_WIDTH}
                     formatValue={(value) => formatMessage('style.pixels', { value })}
                     onChange={(strokeWidth) => onChange({ strokeWidth })}
+                    renderPreview={(size) => (
+                        <TipPreview
+                            size={size}
+                            color={pathStyle.strokeColor}
+                            opacity={pathStyle.opacity}
+                        />
+                    )}
                     style={styles.width}
                 />
             )}
@@ -43,6 +51,13 @@ const StyleSliders = ({
                 maxValue={100}
                 formatValue={(value) => formatMessage('style.percentage', { value })}
                 onChange={(percentage) => onChange({ opacity: percentage / 100 })}
+                renderPreview={(percentage) => (
+                    <TipPreview
+                        size={MAX_STROKE_WIDTH}
+                        color={pathStyle.strokeColor}
+                        opacity={percentage / 100}
+                    />
+                )}
                 style={styles.opacity}
             />
         </DockSection>

@@ -7,14 +7,16 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Spline from 'lucide-react-native/icons/spline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Editor } from '@/engine/editor/types';
 import { colors, radii, sizes } from '@/util/theme';
 
+import { useBarInsets } from '@/hooks/useBarInsets';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useStore } from '@/hooks/useStore';
 
+import { SECTION_WIDTH } from '@/components/canvas/dock/DockSection';
 import ToolButton from '@/components/canvas/dock/ToolButton';
 
 const TOOLS = [
@@ -27,6 +29,8 @@ const TOOLS = [
 
 /** The tools, the image button, undo and redo. A narrower toolbar scrolls. */
 export const TOOLBAR_WIDTH = (TOOLS.length + 3) * sizes.touchTarget;
+/** Beside a tool's options the width is fixed, so that no button moves when the tool changes. */
+const WIDE_TOOLBAR_WIDTH = 400;
 
 type ToolbarProps = { editor: Editor; onAddImage: () => void };
 
@@ -35,6 +39,8 @@ const Toolbar = ({ editor, onAddImage }: ToolbarProps): ReactElement => {
     const tool = useStore(editor.state, (state) => state.tool);
     const canUndo = useStore(editor.state, (state) => state.canUndo);
     const canRedo = useStore(editor.state, (state) => state.canRedo);
+    const { left, right } = useBarInsets();
+    const isWide = useWindowDimensions().width - left - right >= WIDE_TOOLBAR_WIDTH + SECTION_WIDTH;
 
     return (
         <ScrollView
@@ -42,7 +48,7 @@ const Toolbar = ({ editor, onAddImage }: ToolbarProps): ReactElement => {
             role="toolbar"
             alwaysBounceHorizontal={false}
             showsHorizontalScrollIndicator={false}
-            style={styles.bar}
+            style={[styles.bar, { flexBasis: isWide ? WIDE_TOOLBAR_WIDTH : '100%' }]}
             contentContainerStyle={styles.buttons}
         >
             {TOOLS.map(({ name, icon }) => (
@@ -75,7 +81,7 @@ export default Toolbar;
 
 const styles = StyleSheet.create({
     bar: {
-        flexBasis: TOOLBAR_WIDTH,
+        flexGrow: 0,
         height: sizes.tabBar,
         borderRadius: radii.lg,
         backgroundColor: colors.input,
