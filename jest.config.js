@@ -73,7 +73,10 @@ module.exports = {
         {
             ...nodeOptions,
             displayName: 'core',
-            testMatch: ['<rootDir>/{engine,sync,api,util,scripts}/**/*.test.ts'],
+            testMatch: [
+                '<rootDir>/{engine,sync,api,util,scripts}/**/*.test.ts',
+                '<rootDir>/*.test.ts',
+            ],
             testPathIgnorePatterns: ['\\.integration\\.test\\.ts$'],
         },
         {

@@ -20,6 +20,7 @@ import { createPaletteLibrary } from '@/sync/palettes/paletteLibrary';
 import type { PaletteLibrary } from '@/sync/palettes/types';
 import type { RealtimeConnection } from '@/sync/protocol/types';
 import { ignoreError } from '@/sync/scheduling/tasks';
+import { serializeWrites } from '@/sync/storage/rows';
 
 const LONG_TIMEOUT_MS = 120_000;
 
@@ -42,7 +43,13 @@ export type AppRuntime = {
 };
 
 /** Switches the drawings and the query cache in the same tick as the token that requests use. */
-const subscribeToAccountChanges = ({ services, auth, library, palettes, queryClient }: AppRuntime): void => {
+const subscribeToAccountChanges = ({
+    services,
+    auth,
+    library,
+    palettes,
+    queryClient,
+}: AppRuntime): void => {
     let previousState = auth.getState();
     let eraseUserQueries: (() => void) | null = null;
 
@@ -86,7 +93,8 @@ const subscribeToDeviceChanges = ({ services, realtime, palettes }: AppRuntime):
     });
 };
 
-export const startAppRuntime = (services: DeviceServices): AppRuntime => {
+export const startAppRuntime = (deviceServices: DeviceServices): AppRuntime => {
+    const services = { ...deviceServices, storage: serializeWrites(deviceServices.storage) };
     const auth = createAuthStore(services);
     const connection: ApiConnection = {
         baseUrl: services.apiUrl,

@@ -50,6 +50,8 @@ export const persistUserQueries = (
         queryClient,
         persister,
         maxAge: millisecondsInWeek,
+        // Otherwise a restored query is dropped unless a screen observes it within five minutes.
+        hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
         dehydrateOptions: {
             shouldDehydrateQuery: ({ meta, state }) =>
                 meta?.isPersisted === true && state.data !== undefined,

@@ -31,6 +31,7 @@ export const colors = {
     canvas: '#FFFFFF',
     /** An area of the canvas whose content is not drawn yet. */
     canvasPending: '#EEF0F4',
+    checker: '#E3E5EA',
     canvasHighlight: '#356AF01F',
 } as const;
 

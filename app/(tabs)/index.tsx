@@ -21,6 +21,7 @@ import TabPage from '@/components/layout/TabPage';
 import DrawingActionsSheet from '@/sheets/drawings/drawingActions.sheet';
 import MoveOnlineSheet from '@/sheets/drawings/moveOnline.sheet';
 import OfflineCopySheet from '@/sheets/drawings/offlineCopy.sheet';
+import UnreadableDrawingSheet from '@/sheets/drawings/unreadableDrawing.sheet';
 import { useCreateDrawing } from '@/sheets/drawings/useCreateDrawing';
 
 const HomePage = (): ReactElement => {
@@ -35,7 +36,8 @@ const HomePage = (): ReactElement => {
         (drawing: DrawingSummary) => {
             const hasLostAccess =
                 drawing.copyOffer === 'removed' || drawing.copyOffer === 'deleted';
-            if (hasLostAccess) void openSheet(OfflineCopySheet, { drawing });
+            if (drawing.isUnreadable) void openSheet(UnreadableDrawingSheet, { drawing });
+            else if (hasLostAccess) void openSheet(OfflineCopySheet, { drawing });
             else void openSheet(DrawingActionsSheet, { drawing });
         },
         [openSheet],

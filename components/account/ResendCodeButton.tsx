@@ -1,12 +1,16 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '@/util/theme';
 
 import { useRequestSignInCode } from '@/hooks/mutations/useRequestSignInCode';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useToast } from '@/hooks/useToast';
 
+import AppText from '@/components/controls/AppText';
 import TextButton from '@/components/controls/TextButton';
 
 /** The server sends five codes an hour, and each one replaces the last. */
@@ -31,15 +35,18 @@ const ResendCodeButton = ({ email, onSent }: ResendCodeButtonProps): ReactElemen
         onSent();
     };
 
+    if (remainingSeconds > 0) {
+        return (
+            <AppText color={colors.secondaryText} style={styles.countdown}>
+                {formatMessage('signIn.code.resendCountdown', { seconds: remainingSeconds })}
+            </AppText>
+        );
+    }
+
     return (
         <TextButton
             variant="link"
-            label={
-                remainingSeconds > 0
-                    ? formatMessage('signIn.code.resendCountdown', { seconds: remainingSeconds })
-                    : formatMessage('signIn.code.resend')
-            }
-            isDisabled={remainingSeconds > 0}
+            label={formatMessage('signIn.code.resend')}
             isLoading={codeRequest.isPending}
             onPress={() => codeRequest.mutate(email, { onSuccess: handleSent, onError: showError })}
         />
@@ -47,3 +54,7 @@ const ResendCodeButton = ({ email, onSent }: ResendCodeButtonProps): ReactElemen
 };
 
 export default ResendCodeButton;
+
+const styles = StyleSheet.create({
+    countdown: { paddingVertical: spacing.md, textAlign: 'center' },
+});

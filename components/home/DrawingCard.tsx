@@ -97,7 +97,13 @@ export default memo(DrawingCard);
 const styles = StyleSheet.create({
     card: { borderRadius: radii.lg, backgroundColor: colors.card },
     content: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm },
-    badge: { position: 'absolute', top: spacing.xs, left: spacing.xs, borderRadius: radii.sm },
+    badge: {
+        position: 'absolute',
+        bottom: 0,
+        left: 0,
+        borderRadius: 0,
+        borderTopRightRadius: radii.md,
+    },
     details: { gap: spacing.xs / 2, paddingRight: spacing.xl },
     actionsButton: {
         position: 'absolute',

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
         maxWidth: sizes.maxContentWidth,
         height: sizes.tabBar,
         borderRadius: radii.lg,
-        backgroundColor: colors.input,
+        backgroundColor: colors.card,
     },
     item: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     indicator: {

@@ -56,6 +56,7 @@ const TabPage = <Item,>({
 }: TabPageProps<Item>): ReactElement => {
     const { left, right, contentTop, contentBottom } = useBarInsets();
     const backgroundColor = accents[accent].band;
+    const bottomFadeHeight = contentBottom + spacing.md;
     const sidePadding = { paddingLeft: left, paddingRight: right };
 
     const collapseProgress = useSharedValue(0);
@@ -104,7 +105,7 @@ const TabPage = <Item,>({
                 contentContainerStyle={[
                     styles.content,
                     sidePadding,
-                    { paddingBottom: contentBottom },
+                    { paddingBottom: bottomFadeHeight },
                 ]}
                 refreshControl={
                     onRefresh && (
@@ -129,8 +130,8 @@ const TabPage = <Item,>({
             </Animated.View>
             <LinearGradient
                 colors={[colors.screenTransparent, colors.screen]}
-                locations={[0, 0.45]}
-                style={[styles.fade, { bottom: 0, height: contentBottom }]}
+                locations={[0, 0.25]}
+                style={[styles.fade, { bottom: 0, height: bottomFadeHeight }]}
             />
         </View>
     );

@@ -5,7 +5,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 
 import { useDuplicateDrawing } from '@/hooks/mutations/useDuplicateDrawing';
@@ -14,7 +13,6 @@ import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useSheets } from '@/hooks/useSheets';
 import type { DrawingSummary } from '@/sync/library/types';
 
-import Banner from '@/components/controls/Banner';
 import ProgressBar from '@/components/controls/ProgressBar';
 import Row from '@/components/controls/Row';
 import RowGroup from '@/components/controls/RowGroup';
@@ -59,42 +57,34 @@ const DrawingActionsSheet = ({ drawing }: DrawingActionsSheetProps): ReactElemen
     };
 
     return (
-        <SheetFrame title={title || formatMessage('drawing.untitled')}>
-            {drawing.isUnreadable ? (
-                <Banner
-                    tone="danger"
-                    icon={TriangleAlert}
-                    message={formatMessage('drawing.unreadable')}
+        <SheetFrame title={title}>
+            <RowGroup>
+                {isOwner && !drawing.move && (
+                    <Row
+                        icon={Pencil}
+                        label={formatMessage('drawing.rename')}
+                        onPress={() => void handleRename()}
+                    />
+                )}
+                <Row
+                    icon={Copy}
+                    label={formatMessage('drawing.duplicate')}
+                    isLoading={duplication.isPending || duplication.isSuccess}
+                    onPress={() => duplication.mutate(drawing, { onSuccess: closeSheet })}
                 />
-            ) : (
-                <RowGroup>
-                    {isOwner && !drawing.move && (
-                        <Row
-                            icon={Pencil}
-                            label={formatMessage('drawing.rename')}
-                            onPress={() => void handleRename()}
-                        />
-                    )}
+                <Row
+                    icon={Share}
+                    label={formatMessage('drawing.export')}
+                    onPress={() => void handleExport()}
+                />
+                {drawing.mode === 'offline' && (
                     <Row
-                        icon={Copy}
-                        label={formatMessage('drawing.duplicate')}
-                        isLoading={duplication.isPending || duplication.isSuccess}
-                        onPress={() => duplication.mutate(drawing, { onSuccess: closeSheet })}
+                        icon={CloudUpload}
+                        label={formatMessage('moveOnline.title')}
+                        onPress={() => void handleMoveOnline()}
                     />
-                    <Row
-                        icon={Share}
-                        label={formatMessage('drawing.export')}
-                        onPress={() => void handleExport()}
-                    />
-                    {drawing.mode === 'offline' && (
-                        <Row
-                            icon={CloudUpload}
-                            label={formatMessage('moveOnline.title')}
-                            onPress={() => void handleMoveOnline()}
-                        />
-                    )}
-                </RowGroup>
-            )}
+                )}
+            </RowGroup>
             {duplication.isPending && (
                 <ProgressBar
                     label={formatMessage('drawing.duplicate.progress')}

@@ -1,0 +1,87 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { buildMember } from '@/testing/builders';
+import { createErrorHandler } from '@/testing/fakeHttpServer';
+import { pressButton } from '@/testing/queries';
+import { renderApp, startApp } from '@/testing/renderApp';
+
+const member = buildMember();
+
+it.each([
+    ['Community', '/community'],
+    ['Palettes', '/palettes'],
+    ['Account', '/account'],
+])('opens the %s tab', async (name, expectedPathname) => {
+    const { user, getPathname } = await renderApp();
+
+    await user.press(screen.getByRole('tab', { name }));
+
+    await waitFor(() => expect(getPathname()).toBe(expectedPathname));
+});
+
+it('leads from an unknown link to Home', async () => {
+    await renderApp('/no/such/screen');
+
+    await pressButton('Go to Home');
+
+    expect(await screen.findByText('No drawings yet')).toBeOnTheScreen();
+});
+
+it('recovers from a render error', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    let isBroken = true;
+    const UnstablePage = () => {
+        if (isBroken) throw new Error('Render failed');
+        return <Text>Recovered</Text>;
+    };
+    await (await startApp()).renderElement(<UnstablePage />);
+
+    isBroken = false;
+    await pressButton('Back to Lineflock');
+
+    expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+    consoleError.mockRestore();
+});
+
+describe('expired token', () => {
+    const handlers = { 'GET /me': createErrorHandler(401, 'unauthorized') };
+
+    it('opens sign-in with the address filled in', async () => {
+        await renderApp('/', { member, handlers });
+
+        expect(await screen.findByLabelText('Email')).toHaveDisplayValue(member.email);
+    });
+
+    it('keeps the online drawings on Home when sign-in is postponed', async () => {
+        const app = await renderApp('/', { member, handlers });
+        await app.addOnlineDrawing({ title: 'Harbor' });
+
+        await pressButton('Back');
+
+        expect(await screen.findByText(/Sign in to sync your changes/)).toBeOnTheScreen();
+        expect(screen.getByText('Harbor')).toBeOnTheScreen();
+    });
+});
+
+describe('suspended account', () => {
+    it('is explained on Home', async () => {
+        await renderApp('/', {
+            member,
+            handlers: { 'GET /me': () => ({ ...member, isSuspended: true }) },
+        });
+
+        expect(await screen.findAllByText(/This account is suspended/)).not.toHaveLength(0);
+    });
+
+    it('works again when the suspension has been lifted', async () => {
+        const { auth } = await renderApp('/', {
+            member: { ...member, isSuspended: true },
+            handlers: { 'GET /me': () => member },
+        });
+
+        await act(() => jest.advanceTimersByTimeAsync(0));
+
+        expect(auth.getState().status).toBe('signedIn');
+    });
+});
