@@ -6,7 +6,7 @@ import { createMoveTransfer } from '@/sync/library/moveTransfer';
 import { getImageUrls } from '@/sync/library/newDrawing';
 import type { MoveStatus } from '@/sync/library/types';
 import { isFinalError } from '@/sync/protocol/errors';
-import { ignoreError } from '@/sync/scheduling/tasks';
+import { ignoreError, waitForState } from '@/sync/scheduling/tasks';
 import { ServerError } from '@/sync/serverError';
 import type { SessionRegistry } from '@/sync/session/sessionRegistry';
 import type { LoadedDrawing, SharedSession } from '@/sync/session/sharedSession';
@@ -71,18 +71,14 @@ export const createMover = (
     };
 
     /** Right after a sign-in, the first connection attempt is still running. */
-    const waitForConnection = (): Promise<void> =>
-        new Promise((resolve, reject) => {
-            const checkStatus = (): void => {
-                const { isConnected, failureCount } = realtime.status.getState();
-                if (!isConnected && failureCount === 0) return;
-                unsubscribe();
-                if (isConnected) resolve();
-                else reject(new ConnectionRequiredError('Move online needs a connection'));
-            };
-            const unsubscribe = realtime.status.subscribe(checkStatus);
-            checkStatus();
-        });
+    const waitForConnection = async (): Promise<void> => {
+        const status = await waitForState(
+            realtime.status,
+            ({ isConnected, failureCount }) => isConnected || failureCount > 0,
+        );
+        if (!status.isConnected)
+            throw new ConnectionRequiredError('Move online needs a connection');
+    };
 
     const runMove = async (shared: SharedSession, imageLimit: number): Promise<string> => {
         requireUserId(context);

@@ -41,6 +41,16 @@ export type ReplicaListeners = {
     onRejection(changeSetId: string): void;
 };
 
+/** A path on an unknown layer would make the stored drawing unreadable. */
+const checkLayerIds = (edits: readonly Edit[], { layers }: DrawingMetadata): void => {
+    const layerIds = layers.map((layer) => layer.id);
+    edits.forEach((edit) => {
+        if ('path' in edit && !layerIds.includes(edit.path.layerId)) {
+            throw new Error(`Path ${edit.path.id} has unknown layerId ${edit.path.layerId}`);
+        }
+    });
+};
+
 /** Replays the log. Rejects when it is unreadable. */
 export const loadReplica = async (
     { clock, generateId }: StoragePorts,
@@ -73,6 +83,7 @@ export const loadReplica = async (
     return {
         state,
         commitChangeSet: ({ id: changeSetId, edits }) => {
+            checkLayerIds(edits, stored.getMetadata());
             const clientTime = clock.getTime();
             if (stored.location.userId === null) {
                 recordEntries(

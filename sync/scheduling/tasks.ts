@@ -1,3 +1,5 @@
+import type { ReadonlyStore } from '@/engine/store';
+
 /** The rejection handler of work whose failure is reported elsewhere or is repaired later. */
 export const ignoreError = (): void => {};
 
@@ -19,3 +21,18 @@ export const coalesceTask = (runTask: () => Promise<void>): (() => Promise<void>
         return nextRun;
     };
 };
+
+/** Resolves with the store's first state, from now on, that satisfies `isExpected`. */
+export const waitForState = <State>(
+    store: ReadonlyStore<State>,
+    isExpected: (state: State) => boolean,
+): Promise<State> =>
+    new Promise((resolve) => {
+        const checkState = (): void => {
+            if (!isExpected(store.getState())) return;
+            unsubscribe();
+            resolve(store.getState());
+        };
+        const unsubscribe = store.subscribe(checkState);
+        checkState();
+    });

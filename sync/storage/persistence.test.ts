@@ -44,6 +44,16 @@ describe('an offline drawing', () => {
         expect(getContent(await device.openDrawing(drawingId))).toEqual(expected);
     });
 
+    test('refuses a path on an unknown layer', async () => {
+        const world = createTestWorld();
+        const { session } = await world.startOfflineDrawing();
+        const path = world.buildPath({ layerId: 'unknown' });
+
+        expect(() => world.commitEdits(session, [{ type: 'add', path }])).toThrow(
+            'unknown layerId',
+        );
+    });
+
     test('persists a stroke in one write', async () => {
         const world = createTestWorld();
         const { device, session } = await world.startOfflineDrawing();
