@@ -67,7 +67,7 @@ export const sizes = {
 
 /** Controls that are drawn on the canvas. */
 export const canvasSizes = {
-    guideLine: 1.5,
+    guideLine: 2,
     knob: 12,
     largeKnob: 16,
     selectedKnob: 20,
