@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import pytest
 from PIL import Image
+from sqlalchemy import func, select
 
+from lineflock.database import db
 from lineflock.media import get_drawing_directory
-from lineflock.thumbnails import tasks
+from lineflock.thumbnails import services, tasks
 from tests.support.assertions import get_error
 from tests.support.drawing_state import commit_operations, fetch_drawing, set_drawing_columns
 from tests.support.images import build_image_add, download_image, encode_image, upload_image
@@ -91,6 +93,27 @@ def test_image_is_painted_with_its_transform(owner, drawing, render_operations):
     quarter_turn = [0, 10, -10, 0, 1000, 1000]
     image = render_operations(build_image_add(drawing, url, transform=quarter_turn))
     assert (image.getpixel((300, 100)), image.getpixel((300, 350))) == (RED, BLUE)
+
+
+def test_image_smaller_than_a_pixel_is_skipped(owner, drawing, render_operations):
+    operation = build_image_add(drawing, upload_image(owner, drawing))
+    operation["payload"] |= {"imageW": 5e-324, "transform": [0.01, 0, 0, 0.01, 100, 100]}
+    assert render_operations(operation).getpixel(CENTER) == WHITE
+
+
+def test_drawing_past_the_time_limit_gets_a_partial_thumbnail(
+    drawing, render_operations, monkeypatch
+):
+    monkeypatch.setattr(services, "MAX_PASS_SECONDS", 0)
+    assert render_operations(build_square(drawing)).getpixel(CENTER) == WHITE
+
+
+def test_run_ends_while_another_one_is_rendering(app, owner, drawing):
+    commit_operations(owner, build_square(drawing))
+    with app.app_context():
+        db.session.execute(select(func.pg_advisory_xact_lock(tasks.ADVISORY_LOCK_KEY)))
+        tasks.refresh_stale_thumbnails()
+    assert fetch_drawing(owner, drawing)["thumbnailUrl"] is None
 
 
 def test_failed_drawing_does_not_stop_the_others(app, owner, drawing, render_operations):

@@ -104,6 +104,10 @@ def _paint_image(
     transform: Sequence[float],
 ) -> None:
     a, b, c, d, e, f = transform
+    determinant = a * d - b * c
+    painted_area = abs(determinant) * path["imageW"] * path["imageH"]
+    if painted_area < 1:
+        return
     # Image.transform does not filter when it minifies, so resize to the painted size first.
     width = min(math.ceil(path["imageW"] * math.hypot(a, b)), image.width)
     height = min(math.ceil(path["imageH"] * math.hypot(c, d)), image.height)
@@ -112,7 +116,6 @@ def _paint_image(
     # Image.transform takes the inverse matrix, which maps pixels of `box` to pixels of `image`.
     left, top, right, bottom = box
     e, f = e - left, f - top
-    determinant = a * d - b * c
     x_row = [value / determinant * width / path["imageW"] for value in (d, -c, c * f - d * e)]
     y_row = [value / determinant * height / path["imageH"] for value in (-b, a, b * e - a * f)]
     painted = image.transform(

@@ -1,8 +1,10 @@
-from collections.abc import Iterator, Sequence
+import time
+from collections.abc import Iterable, Iterator, Sequence
 from functools import lru_cache, partial
 from io import BytesIO
+from itertools import takewhile
 from pathlib import Path, PurePosixPath
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 from uuid import UUID
 
 import orjson
@@ -22,9 +24,13 @@ from lineflock.thumbnails.geometry import (
 )
 from lineflock.thumbnails.renderer import SURFACE_WIDTH, THUMBNAIL_SIZE, render_thumbnail
 
+Item = TypeVar("Item")
+
 # Payloads are read twice, in batches, because those of a full drawing can exceed memory.
 BATCH_SIZE = 200
 CACHED_IMAGE_COUNT = 8
+# Past this time a drawing gets a partial thumbnail, instead of delaying all others.
+MAX_PASS_SECONDS = 60
 
 
 class PathSummary(NamedTuple):
@@ -54,12 +60,17 @@ def refresh_thumbnail(drawing_id: UUID) -> None:
         drawing.thumbnail_sequence_number = sequence_number
 
 
+def limit_duration(items: Iterable[Item]) -> Iterator[Item]:
+    deadline = time.monotonic() + MAX_PASS_SECONDS
+    return takewhile(lambda _item: time.monotonic() < deadline, items)
+
+
 def render_drawing(drawing: Drawing) -> Image.Image:
-    summaries = sorted(summarize_visible_paths(drawing))
+    summaries = sorted(limit_duration(summarize_visible_paths(drawing)))
     if not summaries:
         return Image.new("RGB", THUMBNAIL_SIZE, "white")
     return render_thumbnail(
-        read_payloads(drawing.id, [summary.sequence_number for summary in summaries]),
+        limit_duration(read_payloads(drawing.id, [item.sequence_number for item in summaries])),
         compute_content_bounds([summary.bounds for summary in summaries]),
         lru_cache(CACHED_IMAGE_COUNT)(partial(load_image, drawing.id)),
     )
@@ -68,11 +79,12 @@ def render_drawing(drawing: Drawing) -> Image.Image:
 def summarize_visible_paths(drawing: Drawing) -> Iterator[PathSummary]:
     layer_indexes = {str(layer.id): layer.index for layer in drawing.layers if layer.visible}
     statement = select_live_paths(drawing.id).add_columns(models.Path.sequence_number)
-    for row in db.session.execute(statement.execution_options(yield_per=BATCH_SIZE)):
-        path = orjson.loads(row.payload)
-        if (layer_index := layer_indexes.get(path["layerId"])) is not None:
-            bounds = compute_path_bounds(path)
-            yield PathSummary(layer_index, path["z"], row.id, row.sequence_number, bounds)
+    with db.session.execute(statement.execution_options(yield_per=BATCH_SIZE)) as rows:
+        for row in rows:
+            path = orjson.loads(row.payload)
+            if (layer_index := layer_indexes.get(path["layerId"])) is not None:
+                bounds = compute_path_bounds(path)
+                yield PathSummary(layer_index, path["z"], row.id, row.sequence_number, bounds)
 
 
 def read_payloads(drawing_id: UUID, sequence_numbers: Sequence[int]) -> Iterator[PathPayload]:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 
 from lineflock.database import commit_transaction, db, get_current_time
 from lineflock.drawings.models import Drawing
@@ -19,6 +19,7 @@ MAX_DRAWINGS_PER_RUN = 1000
 # paths, which bounds the rendering cost of an operation.
 PATHS_PER_OPERATION = 100
 IDLE_TIME = timedelta(minutes=2)
+ADVISORY_LOCK_KEY = 1
 
 
 @shared_task
@@ -26,6 +27,9 @@ def refresh_stale_thumbnails() -> None:
     """Render thumbnails, starting with the longest idle drawing, until the next run is due."""
     deadline = time.monotonic() + REFRESH_INTERVAL.total_seconds()
     for drawing_id in find_stale_drawing_ids():
+        # Runs that overlap a slow rendering would fill the worker and delay sign-in mail.
+        if not db.session.scalar(select(func.pg_try_advisory_xact_lock(ADVISORY_LOCK_KEY))):
+            return
         try:
             refresh_thumbnail(drawing_id)
             commit_transaction()
