@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { colord } from 'colord';
 
+import { decodeImage } from '@/e2e/testing/bitmaps';
 import type { Position } from '@/e2e/testing/canvasTouches';
 
 /** Ink within this many points of a position counts, which allows for curve fitting. */
@@ -13,15 +14,9 @@ type WaitOptions = { timeout?: number };
 /** Returns the `#RRGGBB` colour of each pixel of `area` in a screenshot, row by row. */
 export const readColors = async (page: Page, area: Area): Promise<string[]> => {
     const screenshot = await page.screenshot({ clip: area, scale: 'css' });
-    const channels = await page.evaluate(async (bytes) => {
-        const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-        const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
-        context.drawImage(image, 0, 0);
-        return Array.from(context.getImageData(0, 0, image.width, image.height).data);
-    }, Array.from(screenshot));
-
+    const { channels } = await decodeImage(page, screenshot, 'image/png');
     return Array.from({ length: channels.length / 4 }, (_, index) => {
-        const [r, g, b] = channels.slice(index * 4, index * 4 + 3);
+        const [r, g, b] = channels.subarray(index * 4, index * 4 + 3);
         return colord({ r, g, b }).toHex().toUpperCase();
     });
 };

@@ -35,7 +35,7 @@ export const createArc = (center: Position, radius: number, startDeg = 0, endDeg
 export const openTouchscreen = async (page: Page) => {
     const session = await page.context().newCDPSession(page);
     const sendTouches = (
-        type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+        type: 'touchStart' | 'touchMove' | 'touchCancel',
         positions: readonly Position[],
     ) =>
         session.send('Input.dispatchTouchEvent', {
@@ -61,7 +61,13 @@ export const openTouchscreen = async (page: Page) => {
                 await sendTouches('touchMove', positions);
             }
         },
-        releaseFingers: () => sendTouches('touchEnd', []),
+        // A late timestamp prevents a fling, during which Chromium would swallow the next tap.
+        releaseFingers: () =>
+            session.send('Input.dispatchTouchEvent', {
+                type: 'touchEnd',
+                touchPoints: [],
+                timestamp: Date.now() / 1000 + 0.1,
+            }),
         cancelFingers: () => sendTouches('touchCancel', []),
         pressStylus: (position: Position) => sendStylus('mousePressed', position),
         moveStylus: async (track: readonly Position[]) => {
