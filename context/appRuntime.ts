@@ -12,8 +12,8 @@ import { createAuthStore, type AuthStore } from '@/context/authStore';
 import { createPreferenceStore, type PreferenceStore } from '@/context/preferenceStore';
 import { createQueryClient, persistUserQueries } from '@/context/queryCache';
 import { subscribeToRoomEvents } from '@/context/roomQueries';
-import { createSignInPrompt, type SignInPrompt } from '@/context/signInPrompt';
-import type { DeviceServices } from '@/services/types';
+import { createScreenPrompt, type ScreenPrompt } from '@/context/screenPrompt';
+import type { BillingService, DeviceServices } from '@/services/types';
 import { createDrawingLibrary } from '@/sync/library/drawingLibrary';
 import type { DrawingLibrary } from '@/sync/library/types';
 import { createPaletteLibrary } from '@/sync/palettes/paletteLibrary';
@@ -39,7 +39,9 @@ export type AppRuntime = {
     palettes: PaletteLibrary;
     preferences: PreferenceStore;
     queryClient: QueryClient;
-    signInPrompt: SignInPrompt;
+    billing: BillingService;
+    signInPrompt: ScreenPrompt;
+    paywallPrompt: ScreenPrompt;
 };
 
 /** Switches the drawings and the query cache in the same tick as the token that requests use. */
@@ -132,7 +134,9 @@ export const startAppRuntime = (deviceServices: DeviceServices): AppRuntime => {
         }),
         preferences: createPreferenceStore(services.storage),
         queryClient: createQueryClient(),
-        signInPrompt: createSignInPrompt(),
+        billing: services.createBilling(api),
+        signInPrompt: createScreenPrompt(),
+        paywallPrompt: createScreenPrompt(),
     };
     subscribeToAccountChanges(runtime);
     subscribeToDeviceChanges(runtime);

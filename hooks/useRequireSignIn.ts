@@ -21,7 +21,7 @@ export const useRequireSignIn = (): (() => Promise<boolean>) => {
             showToast({ message: formatMessage('error.account_suspended'), tone: 'danger' });
         } else if (status !== 'signedIn') {
             await closeAllSheets();
-            await signInPrompt.openScreen();
+            await signInPrompt.openScreen('/account/sign-in');
         }
         return auth.getState().status === 'signedIn';
     }, [auth, signInPrompt, closeAllSheets, showToast, formatMessage]);

@@ -1,6 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { generateId } from '@/services/ids';
+import { encodeImagePreview } from '@/services/imageEncoding';
 import type { FileService } from '@/services/types';
 
 const getFile = (path: string): File => new File(Paths.document, path);
@@ -22,6 +23,7 @@ export const files: FileService = {
     getUri: (path) => getFile(path).uri,
     hasFile: async (path) => getFile(path).exists,
     readBase64: (path) => getFile(path).base64(),
+    readImagePreview: (path) => encodeImagePreview(getFile(path).uri, path),
     writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
     writeBytes: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
     importFile: (sourceUri, path) =>

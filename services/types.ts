@@ -1,3 +1,4 @@
+import type { ApiClient } from '@/api/client';
 import type { ApiConnection } from '@/api/connection';
 import type { FileStorage, KeyValueStorage } from '@/sync/ports';
 
@@ -51,6 +52,35 @@ export type NetworkService = {
     subscribe(listener: (isOnline: boolean) => void): () => void;
 };
 
+/** An upright JPEG or PNG file in the cache directory, at most 4096 px long, without metadata. */
+export type Photo = { uri: string; width: number; height: number; extension: 'jpg' | 'png' };
+
+export type PhotoService = {
+    /** Asks for photo access first. Null means the user cancelled. Rejects with `PhotoError`. */
+    pickPhoto(): Promise<Photo | null>;
+    openSystemSettings(): Promise<void>;
+};
+
+export type SubscriptionStatus = {
+    isPro: boolean;
+    proExpiresAt: string | null;
+    /** As the store formats it. Null when the store is unavailable. */
+    monthlyPrice: string | null;
+};
+
+export type BillingResult =
+    | { outcome: 'success'; receipt: string }
+    | { outcome: 'cancelled' | 'failed' | 'pending' | 'notFound' | 'unavailable' };
+
+/** A purchase grants nothing until the server has verified its `receipt`. */
+export type BillingService = {
+    getStatus(): Promise<SubscriptionStatus>;
+    purchase(): Promise<BillingResult>;
+    restore(): Promise<BillingResult>;
+    /** Opens the store's subscription page. */
+    manage(): Promise<void>;
+};
+
 /** Everything that the app needs from the device. The entry point hands it to `registerApp`. */
 export type DeviceServices = {
     /** The server's address, without a trailing slash. */
@@ -61,9 +91,11 @@ export type DeviceServices = {
     storage: KeyValueStorage;
     tokenStore: TokenStore;
     files: FileService;
+    photos: PhotoService;
     sharing: SharingService;
     clipboard: ClipboardService;
     haptics: HapticsService;
     network: NetworkService;
+    createBilling: (api: ApiClient) => BillingService;
     generateId: () => string;
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createBilling } from '@/services/billing';
 import type { DeviceServices, FileService, TokenStore } from '@/services/types';
 import { createFakeFiles } from '@/sync/testing/fakeFiles';
 import { createFakeStorage } from '@/sync/testing/fakeStorage';
@@ -37,10 +38,12 @@ export const createFakeServices = (overrides: Partial<DeviceServices> = {}): Dev
     storage: createFakeStorage(),
     tokenStore: createFakeTokenStore(),
     files: createFakeFileService(),
+    photos: { pickPhoto: jest.fn(async () => null), openSystemSettings: jest.fn(async () => {}) },
     sharing: { shareSvgFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}) },
     haptics: { playFeedback: jest.fn() },
     network: createFakeHttpServer().network,
+    createBilling,
     generateId: () => randomUUID(),
     ...overrides,
 });

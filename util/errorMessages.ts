@@ -3,6 +3,7 @@ import { ConnectionRequiredError } from '@/sync/connectionRequiredError';
 import { ImageUnavailableError } from '@/sync/images/imageFiles';
 import { ServerError } from '@/sync/serverError';
 import { messages, type MessageId } from '@/util/messages';
+import { PhotoError } from '@/util/photoError';
 
 const isMessageId = (id: string): id is MessageId => id in messages;
 
@@ -12,7 +13,7 @@ export const getErrorMessageId = (error: unknown): MessageId => {
         return 'error.network';
     }
     if (error instanceof ImageUnavailableError) return 'error.imageUnavailable';
-    if (!(error instanceof ServerError)) return 'error.unknown';
+    if (!(error instanceof ServerError || error instanceof PhotoError)) return 'error.unknown';
 
     const id = `error.${error.code}`;
     return isMessageId(id) ? id : 'error.unknown';

@@ -52,7 +52,10 @@ const ExportPreview = ({
             hasBackground: false,
             hasHiddenLayers,
             loadImageHref: (url: string) =>
-                images.loadImageFile(url).then(files.getUri, () => null),
+                images
+                    .loadImageFile(url)
+                    .then(files.readImagePreview)
+                    .catch(() => null),
         }),
         [hasHiddenLayers, images, files],
     );

@@ -1,14 +1,16 @@
 import { createAuthStore, type Member } from '@/context/authStore';
 import { getDevelopmentApiUrl } from '@/dev/apiUrl';
+import { createFakeBillingFactory } from '@/dev/billing.fake';
 import { loadBrowserFiles } from '@/dev/browser/files';
 import { browserNetwork } from '@/dev/browser/network';
 import { createBrowserSharing } from '@/dev/browser/sharing';
-import { API_URL_KEY, INITIAL_SESSION_KEY } from '@/dev/browser/storageKeys';
+import { API_URL_KEY, BILLING_OUTCOME_KEY, INITIAL_SESSION_KEY } from '@/dev/browser/storageKeys';
 import { browserTokenStore } from '@/dev/browser/tokenStore';
 import { registerApp } from '@/registerApp';
 import { clipboard } from '@/services/clipboard';
 import { haptics } from '@/services/haptics';
 import { generateId } from '@/services/ids';
+import { photos } from '@/services/photos';
 import { drawingStorage, storage } from '@/services/storage';
 import type { DeviceServices } from '@/services/types';
 
@@ -21,10 +23,16 @@ const loadBrowserServices = async (): Promise<DeviceServices> => {
         storage,
         tokenStore: browserTokenStore,
         files,
+        photos,
         sharing: createBrowserSharing(files),
         clipboard,
         haptics,
         network: browserNetwork,
+        createBilling: createFakeBillingFactory({
+            storage,
+            generateId,
+            readOutcome: () => localStorage.getItem(BILLING_OUTCOME_KEY),
+        }),
         generateId,
     };
 };

@@ -1,3 +1,4 @@
+import { encodeImagePreview } from '@/services/imageEncoding';
 import type { FileService, UploadRequest, UploadResponse } from '@/services/types';
 
 const CACHE_NAME = 'lineflock-files';
@@ -57,8 +58,11 @@ export const loadBrowserFiles = async (): Promise<FileService> => {
         objectUrls.set(path, URL.createObjectURL(await readBlob(path)));
     }
 
+    const getUri = (path: string): string => objectUrls.get(path) ?? MISSING_FILE_URI;
+
     return {
-        getUri: (path) => objectUrls.get(path) ?? MISSING_FILE_URI,
+        getUri,
+        readImagePreview: (path) => encodeImagePreview(getUri(path), path),
         hasFile: async (path) => objectUrls.has(path),
         readBase64: async (path) => encodeBase64(await readBlob(path)),
         writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),

@@ -13,9 +13,9 @@ export const useCurrentUserQuery = (): UseQueryResult<Schemas['User']> => {
     return useQuery({
         queryKey: ['currentUser', user?.id],
         enabled: status === 'signedIn' || status === 'suspended',
-        queryFn: async () => {
+        queryFn: async ({ signal }) => {
             const currentUser = await getCurrentUser(api);
-            await auth.updateUser(currentUser);
+            if (!signal.aborted) await auth.updateUser(currentUser);
             return currentUser;
         },
     });

@@ -5,6 +5,7 @@ import { colors } from '@/util/theme';
 import { useMoveOnline } from '@/hooks/mutations/useMoveOnline';
 import { useDrawingSummary } from '@/hooks/useDrawingSummary';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
@@ -27,6 +28,7 @@ const MoveOnlineSheet = ({ drawingId, title }: MoveOnlineSheetProps): ReactEleme
     const { closeSheet } = useSheets();
     const { showToast, showError } = useToast();
     const requireSignIn = useRequireSignIn();
+    const { runWithPaywall } = usePaywall();
     const moveRequest = useMoveOnline();
     const drawing = useDrawingSummary(drawingId);
     const move = drawing?.move;
@@ -40,8 +42,10 @@ const MoveOnlineSheet = ({ drawingId, title }: MoveOnlineSheetProps): ReactEleme
     const handleStart = async (): Promise<void> => {
         if (!(await requireSignIn())) return;
         try {
-            await moveRequest.mutateAsync(drawingId);
-            showToast({ message: formatMessage('moveOnline.done', { title }) });
+            await runWithPaywall(async () => {
+                await moveRequest.mutateAsync(drawingId);
+                showToast({ message: formatMessage('moveOnline.done', { title }) });
+            });
         } catch (error) {
             if (!(error instanceof MoveCancelledError)) showError(error);
         }

@@ -7,6 +7,7 @@ import { useCreateOfflineDrawing } from '@/hooks/mutations/useCreateOfflineDrawi
 import { useCreateOnlineDrawing } from '@/hooks/mutations/useCreateOnlineDrawing';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
@@ -29,6 +30,7 @@ export const useCreateDrawing = (): DrawingCreation => {
     const { showError } = useToast();
     const isOnline = useIsOnline();
     const requireSignIn = useRequireSignIn();
+    const { runWithPaywall } = usePaywall();
     const confirmAction = useConfirm();
     const offlineCreation = useCreateOfflineDrawing();
     const onlineCreation = useCreateOnlineDrawing();
@@ -71,8 +73,10 @@ export const useCreateDrawing = (): DrawingCreation => {
 
         const request = { id: services.generateId(), ...buildEmptyDrawing() };
         try {
-            await onlineCreation.mutateAsync(request);
-            await openDrawing(request.id);
+            await runWithPaywall(async () => {
+                await onlineCreation.mutateAsync(request);
+                await openDrawing(request.id);
+            });
         } catch (error) {
             if (!(error instanceof NetworkError)) throw error;
             await offerOfflineDrawing();

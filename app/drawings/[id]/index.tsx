@@ -4,6 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { useCanvasCamera } from '@/hooks/canvas/surface/useCanvasCamera';
 import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useEditor } from '@/hooks/canvas/useEditor';
+import { useImageLimitPaywall } from '@/hooks/canvas/useImageLimitPaywall';
+import { useImageTool } from '@/hooks/canvas/useImageTool';
 import { useRefusalToasts } from '@/hooks/canvas/useRefusalToasts';
 import { useSavedToolSettings } from '@/hooks/canvas/useSavedToolSettings';
 import { useDrawingSession } from '@/hooks/useDrawingSession';
@@ -17,6 +19,7 @@ import CanvasTopBar from '@/components/canvas/CanvasTopBar';
 import Dock from '@/components/canvas/dock/Dock';
 import CanvasBanners from '@/components/canvas/status/CanvasBanners';
 import SessionPlaceholder from '@/components/canvas/status/SessionPlaceholder';
+import UploadPlaceholder from '@/components/canvas/UploadPlaceholder';
 import StackPage from '@/components/layout/StackPage';
 import CanvasMenuSheet from '@/sheets/canvas/canvasMenu.sheet';
 import LayersSheet from '@/sheets/canvas/layers.sheet';
@@ -33,6 +36,8 @@ const Workspace = ({ session, document, editor }: Omit<OpenCanvas, 'camera'>): R
     const isReadOnly = useStore(editor.state, (state) => state.isReadOnly);
     const { palette, actions } = useDockSheets(canvas);
     const showCopyOffer = useCopyOffer(canvas);
+    const { uploads, onAddImage } = useImageTool(canvas);
+    useImageLimitPaywall(session);
     useRefusalToasts(editor);
     useSavedToolSettings(editor);
 
@@ -55,12 +60,18 @@ const Workspace = ({ session, document, editor }: Omit<OpenCanvas, 'camera'>): R
                 }
             />
             {!isReadOnly && (
-                <Dock editor={editor} palette={palette} actions={actions} onAddImage={() => {}} />
+                <Dock editor={editor} palette={palette} actions={actions} onAddImage={onAddImage} />
             )}
         </>
     );
 
-    return <CanvasLayout canvas={canvas} topBar={topBar} bottomBar={bottomBar} />;
+    return (
+        <CanvasLayout canvas={canvas} topBar={topBar} bottomBar={bottomBar}>
+            {uploads.map((upload) => (
+                <UploadPlaceholder key={upload.photoUri} upload={upload} camera={camera} />
+            ))}
+        </CanvasLayout>
+    );
 };
 
 /** Remounts the workspace, and with it the camera, when `document` is replaced. */
