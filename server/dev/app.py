@@ -7,30 +7,29 @@ from wsgiref.types import WSGIEnvironment
 from flask_cors import CORS
 
 import lineflock.app
-from dev.environment import SERVER_DIRECTORY, DevEnvironment
+from dev.environment import DevEnvironment
 from dev.outbox import init_outbox
 from dev.receipts import verify_fake_receipt
+from lineflock.realtime.server import is_api_origin
 from lineflock.routing import ApiApplication
 from lineflock.settings import Settings
 
-MEDIA_DIRECTORY = SERVER_DIRECTORY / "instance" / "media"
-SECRET_KEY = "lineflock-development-only-secret"
+# Too repetitive for the production entry to accept.
+SECRET_KEY = "dev-" * 8
 PREVIEW_ORIGIN = re.compile(r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$")
 
 
 def is_allowed_origin(origin: str | None, environ: WSGIEnvironment) -> bool:
-    """Allow the browser preview, and phones, which send the API's own address as their origin."""
-    api_origin = f"http://{environ.get('HTTP_HOST')}"
-    return origin == api_origin or PREVIEW_ORIGIN.match(origin or "") is not None
+    return is_api_origin(origin, environ) or PREVIEW_ORIGIN.match(origin or "") is not None
 
 
 def create_app(
-    database_url: str | None = None, media_directory: Path = MEDIA_DIRECTORY
+    database_url: str | None = None, media_directory: Path | None = None
 ) -> ApiApplication:
     settings = Settings(
         database_url=database_url or DevEnvironment().database_url,
         secret_key=SECRET_KEY,
-        media_directory=media_directory,
+        media_directory=media_directory or DevEnvironment().media_directory,
         # End-to-end tests sign in all their accounts from one address.
         sign_in_codes_per_address_per_hour=100_000,
     )

@@ -19,3 +19,4 @@ class DevEnvironment(BaseSettings):
 
     database_url: DatabaseUrl
     api_port: int
+    media_directory: Path = SERVER_DIRECTORY / "instance" / "media"

@@ -15,13 +15,14 @@ import gevent
 from flask import Flask
 from gevent.event import Event
 from gevent.pywsgi import WSGIHandler, WSGIServer
+from sqlalchemy import make_url
 
-from dev.app import MEDIA_DIRECTORY, create_app
+from dev.app import create_app
 from dev.databases import create_missing_database, create_temporary_database
 from dev.environment import DevEnvironment
 from dev.seed import seed_database
 from lineflock.app import PERIODIC_TASKS
-from lineflock.realtime.revalidation import monitor_access
+from lineflock.realtime.lifecycle import supervise_sockets
 from lineflock.realtime.transport import SOCKET_ENVIRON_KEY
 from lineflock.settings import read_environment
 
@@ -56,15 +57,16 @@ def serve_app(app: Flask, port: int, stop_event: Event) -> None:
         server.start()
     except OSError as error:
         raise click.ClickException(f"Cannot listen on API_PORT {port}: {error}") from error
-    greenlets = [gevent.spawn(monitor_access, app)] + [
+    timers = [
         gevent.spawn(repeat_task, app, task_name, interval.total_seconds())
         for task_name, interval in PERIODIC_TASKS.items()
     ]
-    click.echo(f"Lineflock API listening on http://127.0.0.1:{server.server_port}")
-    stop_event.wait()
+    database_name = make_url(app.config["SQLALCHEMY_DATABASE_URI"]).database
+    url = f"http://127.0.0.1:{server.server_port}"
+    click.echo(f"Lineflock API listening on {url} with database {database_name}")
+    supervise_sockets(app, is_running=lambda: not stop_event.is_set())
     server.close()
-    gevent.killall(greenlets)
-    app.extensions["transport"].close_sockets()
+    gevent.killall(timers)
 
 
 @click.command()
@@ -82,7 +84,7 @@ def run_server(is_temporary: bool) -> None:
         gevent.signal_handler(signal_number, stop_event.set)
 
     environment = read_environment(DevEnvironment)
-    database_url, media_directory = environment.database_url, MEDIA_DIRECTORY
+    database_url, media_directory = environment.database_url, environment.media_directory
     with ExitStack() as stack:
         if is_temporary:
             database_url = stack.enter_context(create_temporary_database(database_url))

@@ -32,6 +32,7 @@ from lineflock.participants import routes as participant_routes
 from lineflock.presence import events as presence_events
 from lineflock.rate_limits import init_rate_limits
 from lineflock.realtime.server import init_realtime
+from lineflock.request_log import init_request_log
 from lineflock.routing import ApiApplication
 from lineflock.settings import Settings
 from lineflock.task_queue import init_celery
@@ -92,6 +93,7 @@ def create_app(
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )
+    init_request_log(app)
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)

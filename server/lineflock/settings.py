@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Annotated, TypeVar
 
 from flask import current_app
-from pydantic import AfterValidator, BaseModel, SecretStr, ValidationError
+from pydantic import AfterValidator, BaseModel, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 Environment = TypeVar("Environment", bound=BaseSettings)
@@ -27,7 +27,7 @@ class Settings(BaseModel):
     database_url: DatabaseUrl
     secret_key: SecretStr
     media_directory: Path
-    sign_in_codes_per_address_per_hour: int = 60
+    sign_in_codes_per_address_per_hour: PositiveInt = 60
 
 
 def get_settings() -> Settings:

@@ -6,7 +6,8 @@ from uuid import UUID
 
 import jwt
 from flask import g, request
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from structlog.contextvars import bind_contextvars
 
 from lineflock.accounts.models import User, UserSession
 from lineflock.database import db, get_current_time
@@ -15,6 +16,13 @@ from lineflock.settings import get_settings
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=90)
+
+SELECT_SESSIONS = (
+    select(UserSession)
+    .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
+    .where(UserSession.expires_at > func.now())
+    .execution_options(populate_existing=True)
+)
 
 
 def create_unauthorized_error() -> ApiError:
@@ -36,11 +44,7 @@ def issue_token(user: User) -> str:
 
 def load_sessions(session_ids: Collection[UUID]) -> dict[UUID, UserSession]:
     """Return those of `session_ids` that are neither revoked nor expired, with their users."""
-    sessions = db.session.scalars(
-        select(UserSession)
-        .where(UserSession.id.in_(session_ids), UserSession.expires_at > func.now())
-        .execution_options(populate_existing=True)
-    )
+    sessions = db.session.scalars(SELECT_SESSIONS, {"session_ids": list(session_ids)})
     return {session.id: session for session in sessions}
 
 
@@ -78,6 +82,7 @@ def authenticate_request() -> None:
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise create_unauthorized_error()
     g.user_session = authenticate_token(authorization.token)
+    bind_contextvars(user_id=str(g.user_session.user_id))
     # Return the database connection to the pool: the request body may be slow to arrive.
     db.session.commit()
 

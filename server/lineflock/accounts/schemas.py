@@ -3,7 +3,7 @@ import unicodedata
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, WithJsonSchema, validate_email
 
 from lineflock.schemas import ApiModel, HexColor, ResponseModel, SafeText, Timestamp
 
@@ -13,8 +13,17 @@ def normalize_code(code: str) -> str:
     return re.sub(r"\W", "", unicodedata.normalize("NFKC", code)).upper()
 
 
-# `EmailStr` lower-cases only the domain.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalize_email(text: str) -> str:
+    _, email = validate_email(text)
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("the part before @ must be ASCII, or the code cannot be mailed")
+    # `validate_email` lower-cases only the domain.
+    return email.lower()
+
+
+Email = Annotated[
+    SafeText, AfterValidator(normalize_email), WithJsonSchema({"type": "string", "format": "email"})
+]
 TypedCode = Annotated[SafeText, Field(max_length=64), AfterValidator(normalize_code)]
 Username = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[A-Za-z0-9_]{3,20}$")]
 

@@ -1,3 +1,5 @@
+from smtplib import SMTPRecipientsRefused
+
 from celery import shared_task
 from flask_mail import Message
 from sqlalchemy import delete, func
@@ -8,7 +10,13 @@ from lineflock.database import commit_transaction, db
 
 
 # smtplib's exceptions derive from OSError.
-@shared_task(autoretry_for=(OSError,), retry_backoff=True, retry_backoff_max=30, max_retries=40)
+@shared_task(
+    autoretry_for=(OSError,),
+    dont_autoretry_for=(SMTPRecipientsRefused,),
+    retry_backoff=True,
+    retry_backoff_max=30,
+    max_retries=40,
+)
 def send_sign_in_code(email: str, code: str) -> None:
     body = (
         f"Your Lineflock sign-in code is {code}.\n\n"

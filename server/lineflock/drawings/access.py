@@ -1,15 +1,22 @@
 """The authorization check that every route and socket event shares."""
 
-from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from lineflock.accounts.models import User
 from lineflock.database import db
 from lineflock.drawings.models import Drawing, Participant, ParticipantStatus, Role
 from lineflock.errors import ApiError
+
+SELECT_DRAWING = (
+    select(Drawing)
+    .where(Drawing.id == bindparam("drawing_id"))
+    .execution_options(populate_existing=True)
+)
+# FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
+SELECT_LOCKED_DRAWING = SELECT_DRAWING.with_for_update(key_share=True)
 
 
 class Access(NamedTuple):
@@ -27,24 +34,11 @@ def create_participant_removed_error() -> ApiError:
 
 def load_drawing(drawing_id: UUID, *, lock: bool = False) -> Drawing:
     """Return a live drawing. With `lock`, hold its row lock until the transaction ends."""
-    drawing = db.session.get(
-        Drawing,
-        drawing_id,
-        with_for_update={"key_share": True} if lock else None,
-        populate_existing=True,
-    )
+    statement = SELECT_LOCKED_DRAWING if lock else SELECT_DRAWING
+    drawing = db.session.scalar(statement, {"drawing_id": drawing_id})
     if drawing is None or drawing.deleted_at is not None:
         raise create_drawing_not_found_error()
     return drawing
-
-
-def load_participants(drawing_id: UUID, user_ids: Collection[UUID]) -> dict[UUID, Participant]:
-    participants = db.session.scalars(
-        select(Participant)
-        .where(Participant.drawing_id == drawing_id, Participant.user_id.in_(user_ids))
-        .execution_options(populate_existing=True)
-    )
-    return {participant.user_id: participant for participant in participants}
 
 
 def check_role(participant: Participant | None, minimum_role: Role) -> Role:
@@ -68,5 +62,5 @@ def check_access(
     Writers pass `lock`, so that the result holds until they commit.
     """
     drawing = load_drawing(drawing_id, lock=lock)
-    participant = load_participants(drawing_id, [user.id]).get(user.id)
+    participant = db.session.get(Participant, (drawing_id, user.id), populate_existing=True)
     return Access(drawing, check_role(participant, minimum_role))

@@ -86,7 +86,7 @@ class Drawing(Base):
     default_palette_id: Mapped[UUID | None]
     default_palette: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     # The layers as created, in their JSON form: the state that the log starts from.
-    initial_layers: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, deferred=True)
+    initial_layers: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     # The `sequence_number` and `server_time` of the last operation in the log.
     sequence_number: Mapped[int] = mapped_column(BigInteger, default=0)
     last_server_time: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -10,5 +10,5 @@ events = EventBlueprint(ClientOperation, OperationResult)
 @events.on("op")
 def submit_operations(connection: Connection, payload: OperationCall) -> Result | list[Result]:
     if isinstance(payload.root, list):
-        return commit_batch(connection, parse_batch(payload.root))
-    return commit_batch(connection, parse_batch([payload.root]))[0]
+        return commit_batch(connection.session_id, parse_batch(payload.root))
+    return commit_batch(connection.session_id, parse_batch([payload.root]))[0]

@@ -10,21 +10,29 @@ from dataclasses import dataclass, field
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from lineflock.accounts.authentication import get_active_user, load_sessions
-from lineflock.database import commit_transaction
-from lineflock.drawings.access import check_role, load_drawing, load_participants
-from lineflock.drawings.models import Role
+from sqlalchemy import bindparam
+
+from lineflock.accounts.authentication import SELECT_SESSIONS, get_active_user
+from lineflock.accounts.models import UserSession
+from lineflock.database import commit_transaction, db
+from lineflock.drawings.access import check_role, load_drawing
+from lineflock.drawings.models import Participant, Role
 from lineflock.errors import ApiError, convert_exception
 from lineflock.operations.batches import Batch, InvalidOperation, Result, apply_batch
 from lineflock.operations.log_writer import LogWriter
-from lineflock.realtime.connections import Connection
 
 Outcome = list[Result] | ApiError
+
+SELECT_SENDERS = SELECT_SESSIONS.add_columns(Participant).outerjoin(
+    Participant,
+    (Participant.drawing_id == bindparam("drawing_id"))
+    & (Participant.user_id == UserSession.user_id),
+)
 
 
 @dataclass
 class Submission:
-    connection: Connection
+    session_id: UUID
     batch: Batch
     outcome: Future[Outcome] = field(default_factory=Future)
 
@@ -39,13 +47,19 @@ class CommitQueue:
 commit_queues: WeakValueDictionary[UUID, CommitQueue] = WeakValueDictionary()
 
 
+def load_senders(
+    drawing_id: UUID, session_ids: list[UUID]
+) -> dict[UUID, tuple[UserSession, Participant | None]]:
+    rows = db.session.execute(
+        SELECT_SENDERS, {"drawing_id": drawing_id, "session_ids": session_ids}
+    )
+    return {session.id: (session, participant) for session, participant in rows}
+
+
 def write_group(drawing_id: UUID, group: list[Submission]) -> list[Outcome]:
     """Authorize and append each submission under the drawing's row lock."""
     drawing = load_drawing(drawing_id, lock=True)
-    sessions = load_sessions([submission.connection.session_id for submission in group])
-    participants = load_participants(
-        drawing_id, [submission.connection.user_id for submission in group]
-    )
+    senders = load_senders(drawing_id, [submission.session_id for submission in group])
     valid_operations = [
         operation
         for submission in group
@@ -55,9 +69,10 @@ def write_group(drawing_id: UUID, group: list[Submission]) -> list[Outcome]:
     writer = LogWriter(drawing, valid_operations)
     outcomes: list[Outcome] = []
     for submission in group:
+        session, participant = senders.get(submission.session_id, (None, None))
         try:
-            user = get_active_user(sessions.get(submission.connection.session_id))
-            check_role(participants.get(user.id), Role.EDITOR)
+            user = get_active_user(session)
+            check_role(participant, Role.EDITOR)
             outcomes.append(apply_batch(writer, user, submission.batch))
         except ApiError as error:
             outcomes.append(error)
@@ -75,10 +90,10 @@ def commit_group(drawing_id: UUID, group: list[Submission]) -> None:
         submission.outcome.set_result(outcome)
 
 
-def commit_batch(connection: Connection, batch: Batch) -> list[Result]:
+def commit_batch(session_id: UUID, batch: Batch) -> list[Result]:
     """Return the results of `batch` once it is committed, by this call or a concurrent one."""
     drawing_id = batch[0].drawing_id
-    submission = Submission(connection, batch)
+    submission = Submission(session_id, batch)
     queue = commit_queues.setdefault(drawing_id, CommitQueue())
     queue.submissions.append(submission)
     with queue.lock:

@@ -16,7 +16,7 @@ from lineflock.operations import storage
 from lineflock.operations.models import PathKind
 from lineflock.operations.payloads import LayerOrder, LayerUpdate, PathPayload
 from lineflock.operations.queries import serialize_operation
-from lineflock.operations.schemas import AnyOperation, OperationAccepted
+from lineflock.operations.schemas import AnyOperation, OperationAccepted, create_accepted_result
 from lineflock.operations.storage import OperationRow, PathRow
 from lineflock.realtime.rooms import broadcast_event
 from lineflock.realtime.transport import MAX_UNSENT_BYTES
@@ -46,11 +46,9 @@ class LogWriter:
     ) -> None:
         self._drawing = drawing
         self._has_path_limit = has_path_limit
-        self._layers = {layer.id: layer for layer in drawing.layers}
-        self._results = storage.load_results(drawing.id, [item.id for item in operations])
-        self._paths = storage.load_paths(
-            drawing.id, [item.path_id for item in operations if item.path_id is not None]
-        )
+        # Layer ids never change, so a path operation needs no query of the layers.
+        self._layer_ids = {UUID(layer["id"]) for layer in drawing.initial_layers}
+        self._results, self._paths = storage.load_rows(drawing.id, operations)
         self._changed_paths: dict[UUID, PathRow] = {}
         self._rows: list[OperationRow] = []
 
@@ -74,8 +72,7 @@ class LogWriter:
         """Write the appended operations without broadcasting them, and return them."""
         rows = self._rows
         if rows:
-            storage.save_operations(rows)
-            storage.save_paths(list(self._changed_paths.values()))
+            storage.save_rows(rows, list(self._changed_paths.values()))
             self._drawing.updated_at = self._drawing.last_server_time
             self._rows, self._changed_paths = [], {}
         return rows
@@ -110,10 +107,10 @@ class LogWriter:
         self._rows.append(row)
         drawing.sequence_number = row.sequence_number
         drawing.last_server_time = row.server_time
-        return OperationAccepted.model_validate(row)
+        return create_accepted_result(row.id, row.sequence_number, row.server_time)
 
     def _put_path(self, user: User, path_id: UUID, payload: PathPayload) -> None:
-        self._get_layer(payload.layer_id)
+        self._check_layer_id(payload.layer_id)
         # A new path id starts as a deleted path, so adding and restoring share their checks.
         path = self._paths.get(path_id) or PathRow(
             drawing_id=self._drawing.id,
@@ -149,11 +146,13 @@ class LogWriter:
         path.sequence_number = self._drawing.sequence_number + 1
         self._paths[path.id] = self._changed_paths[path.id] = path
 
-    def _get_layer(self, layer_id: UUID) -> Layer:
-        layer = self._layers.get(layer_id)
-        if layer is None:
+    def _check_layer_id(self, layer_id: UUID) -> None:
+        if layer_id not in self._layer_ids:
             raise ApiError(422, "layer_not_found", f"layerId {layer_id} is not in the drawing.")
-        return layer
+
+    def _get_layer(self, layer_id: UUID) -> Layer:
+        self._check_layer_id(layer_id)
+        return next(layer for layer in self._drawing.layers if layer.id == layer_id)
 
     def _update_layer(self, update: LayerUpdate) -> None:
         layer = self._get_layer(update["layerId"])

@@ -1,13 +1,15 @@
+from datetime import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import ConfigDict, Field, RootModel, TypeAdapter, ValidationError
+from typing_extensions import TypedDict
 
 from lineflock.drawings.schemas import LayerSchema
 from lineflock.errors import ErrorDetail, convert_validation_error
 from lineflock.operations.payloads import LayerOrder, LayerUpdate, PathPayload
 from lineflock.pagination import Page, PageQuery
-from lineflock.schemas import ApiModel, ResponseModel, SequenceNumber, Timestamp
+from lineflock.schemas import ApiModel, ResponseModel, SequenceNumber, Timestamp, format_timestamp
 
 
 class OperationHeader(ApiModel):
@@ -70,13 +72,23 @@ class OperationCall(RootModel[Any]):
     """A `ClientOperation`, or a list of up to 200 for one drawing. Each is validated separately."""
 
 
-class OperationAccepted(ResponseModel):
+class OperationAccepted(TypedDict):
     id: UUID
-    sequence_number: int
-    server_time: Timestamp
+    sequenceNumber: int
+    serverTime: str
 
 
-class OperationRejected(ResponseModel):
+def create_accepted_result(
+    operation_id: UUID, sequence_number: int, server_time: datetime
+) -> OperationAccepted:
+    return {
+        "id": operation_id,
+        "sequenceNumber": sequence_number,
+        "serverTime": format_timestamp(server_time),
+    }
+
+
+class OperationRejected(TypedDict):
     id: UUID
     error: ErrorDetail
 

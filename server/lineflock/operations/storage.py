@@ -1,7 +1,11 @@
-"""Bulk reads and writes of operations and paths, each one statement for any number of rows."""
+"""Bulk reads and writes of operations and paths.
 
-from collections.abc import Collection, Iterable
-from dataclasses import dataclass, fields
+A commit's latency is mostly round trips and statement construction, so one prebuilt statement
+reads, and one writes, any number of rows of both tables.
+"""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -12,7 +16,7 @@ from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 
 from lineflock.database import db
 from lineflock.operations.models import Operation, Path, PathKind
-from lineflock.operations.schemas import OperationAccepted
+from lineflock.operations.schemas import AnyOperation, OperationAccepted, create_accepted_result
 
 
 @dataclass
@@ -42,68 +46,90 @@ class PathRow:
     is_deleted: bool
 
 
-def select_by_ids(
-    model: type[Operation | Path], column_names: Iterable[str]
-) -> Select[*tuple[Any, ...]]:
-    """Select the rows that the parameters `drawing_id` and `ids` name.
+def build_load_statement() -> Select[*tuple[Any, ...]]:
+    """Select the stored operation and path for each pair of `operation_ids` and `path_ids`.
 
-    The lateral join is one index lookup for each id. For `id = ANY(...)`, the planner scans all
-    rows of a drawing that has grown since the table was last analyzed.
+    A lateral join with LIMIT is one index lookup for each id. For `id = ANY(...)`, the planner
+    scans all rows of a drawing that has grown since the table was last analyzed.
     """
-    ids = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
-    row = (
-        select(*(model.__table__.c[name] for name in column_names))
-        .where(model.drawing_id == bindparam("drawing_id"), model.id == ids.c.id)
+    ids = (
+        func.unnest(
+            bindparam("operation_ids", type_=ARRAY(Uuid)), bindparam("path_ids", type_=ARRAY(Uuid))
+        )
+        .table_valued("operation_id", "path_id")
+        .render_derived()
+    )
+    operation = (
+        select(Operation.sequence_number, Operation.server_time)
+        .where(Operation.drawing_id == bindparam("drawing_id"), Operation.id == ids.c.operation_id)
         .limit(1)
         .lateral()
     )
-    return select(row).select_from(ids).join(row, true())
+    path = (
+        select(Path.__table__)
+        .where(Path.drawing_id == bindparam("drawing_id"), Path.id == ids.c.path_id)
+        .limit(1)
+        .lateral()
+    )
+    return (
+        select(ids.c.operation_id, operation, path)
+        .select_from(ids.outerjoin(operation, true()).outerjoin(path, true()))
+        .where(operation.c.sequence_number.is_not(None) | path.c.id.is_not(None))
+    )
 
 
-def insert_from_json(model: type[Operation | Path]) -> Insert:
-    """Insert the parameter `rows`, a JSON array of objects keyed by column name."""
+def insert_from_json(model: type[Operation | Path], parameter_name: str) -> Insert:
+    """Insert the rows of a parameter that holds a JSON array of objects keyed by column name."""
     columns = model.__table__.columns
     rows = (
-        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
         .table_valued(*(column(item.name, item.type) for item in columns))
         .render_derived(with_types=True)
     )
     return insert(model).from_select(columns.keys(), select(rows))
 
 
-def upsert_paths_from_json() -> Insert:
-    statement = insert_from_json(Path)
-    return statement.on_conflict_do_update(
+def build_save_statement() -> Insert:
+    insert_paths = insert_from_json(Path, "path_rows")
+    upsert_paths = insert_paths.on_conflict_do_update(
         index_elements=[Path.drawing_id, Path.id],
         set_={
-            Path.sequence_number: statement.excluded.sequence_number,
-            Path.is_deleted: statement.excluded.is_deleted,
+            Path.sequence_number: insert_paths.excluded.sequence_number,
+            Path.is_deleted: insert_paths.excluded.is_deleted,
         },
     )
+    return upsert_paths.add_cte(insert_from_json(Operation, "operation_rows").cte())
 
 
-SELECT_RESULTS = select_by_ids(Operation, OperationAccepted.model_fields)
-SELECT_PATHS = select_by_ids(Path, (field.name for field in fields(PathRow)))
-INSERT_OPERATIONS = insert_from_json(Operation)
-UPSERT_PATHS = upsert_paths_from_json()
+LOAD_STATEMENT = build_load_statement()
+SAVE_STATEMENT = build_save_statement()
 
 
-def load_results(drawing_id: UUID, ids: Collection[UUID]) -> dict[UUID, OperationAccepted]:
-    """Return the results of those operation `ids` that the log holds."""
-    parameters = {"drawing_id": drawing_id, "ids": list(ids)}
-    rows = db.session.connection().execute(SELECT_RESULTS, parameters)
-    return {row.id: OperationAccepted.model_validate(row) for row in rows}
+def load_rows(
+    drawing_id: UUID, operations: Sequence[AnyOperation]
+) -> tuple[dict[UUID, OperationAccepted], dict[UUID, PathRow]]:
+    """Return the results of those `operations` that the log holds, and the paths that they name."""
+    parameters = {
+        "drawing_id": drawing_id,
+        "operation_ids": [operation.id for operation in operations],
+        "path_ids": [operation.path_id for operation in operations],
+    }
+    rows = db.session.connection().execute(LOAD_STATEMENT, parameters)
+    results, paths = {}, {}
+    for row in rows:
+        operation_id, sequence_number, server_time, *path_values = row
+        if sequence_number is not None:
+            results[operation_id] = create_accepted_result(
+                operation_id, sequence_number, server_time
+            )
+        if row.id is not None:
+            paths[row.id] = PathRow(*path_values)
+    return results, paths
 
 
-def load_paths(drawing_id: UUID, ids: Collection[UUID]) -> dict[UUID, PathRow]:
-    parameters = {"drawing_id": drawing_id, "ids": list(ids)}
-    rows = db.session.connection().execute(SELECT_PATHS, parameters)
-    return {row.id: PathRow(*row) for row in rows}
-
-
-def save_operations(rows: list[OperationRow]) -> None:
-    db.session.connection().execute(INSERT_OPERATIONS, {"rows": orjson.dumps(rows).decode()})
-
-
-def save_paths(rows: list[PathRow]) -> None:
-    db.session.connection().execute(UPSERT_PATHS, {"rows": orjson.dumps(rows).decode()})
+def save_rows(operation_rows: list[OperationRow], path_rows: list[PathRow]) -> None:
+    parameters = {
+        "operation_rows": orjson.dumps(operation_rows).decode(),
+        "path_rows": orjson.dumps(path_rows).decode(),
+    }
+    db.session.connection().execute(SAVE_STATEMENT, parameters)

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from contextlib import nullcontext
 from typing import Any
+from wsgiref.types import WSGIEnvironment
 
 import socketio.exceptions
 from flask import Flask
@@ -20,11 +21,19 @@ from lineflock.realtime.events import EventBlueprint, SocketEvent
 from lineflock.realtime.packets import JsonPacket
 from lineflock.realtime.transport import MAX_UNHANDLED_BYTES, TransportMiddleware, current_socket
 
+
+def is_api_origin(origin: str | None, environ: WSGIEnvironment) -> bool:
+    """Phones send the API's own address as their origin. A proxy may have ended their TLS."""
+    host = environ.get("HTTP_HOST")
+    return origin in (f"https://{host}", f"http://{host}")
+
+
 SERVER_OPTIONS: dict[str, Any] = {
     "async_mode": "gevent",
     # Handle the events of one socket in the order in which they were sent.
     "async_handlers": False,
     "transports": ["websocket"],
+    "cors_allowed_origins": is_api_origin,
     "serializer": JsonPacket,
     "max_http_buffer_size": MAX_UNHANDLED_BYTES,
 }
@@ -85,7 +94,7 @@ class EventDispatcher:
 def init_realtime(app: Flask, blueprints: Iterable[EventBlueprint]) -> None:
     events = {name: event for blueprint in blueprints for name, event in blueprint.events.items()}
     dispatcher = EventDispatcher(app, events)
-    SocketIO(app, **SERVER_OPTIONS, **app.config["SOCKETIO"])
+    SocketIO(app, **(SERVER_OPTIONS | app.config["SOCKETIO"]))
     server = app.extensions["socketio"].server
     server.on("connect", dispatcher.handle_connect)
     server.on("disconnect", dispatcher.handle_disconnect)

@@ -6,6 +6,7 @@ them a `BoundedSocket` in place of the TCP socket.
 """
 
 import logging
+import os
 import socket
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager, suppress
@@ -14,6 +15,7 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import gevent
 from gevent.event import Event
+from werkzeug.exceptions import ServiceUnavailable
 
 from lineflock.realtime.token_bucket import TokenBucket
 
@@ -63,7 +65,13 @@ class BoundedSocket:
         return data
 
     def sendall(self, frame: bytes) -> None:
-        """Queue `frame` without blocking, so that the backlog is here, where it is counted."""
+        """Send what fits and queue the rest, so that any backlog is here, where it is counted."""
+        if self._unsent_byte_count == 0:
+            # The descriptor of a gevent socket is non-blocking.
+            with suppress(BlockingIOError):
+                frame = frame[os.write(self._socket.fileno(), frame) :]
+        if not frame:
+            return
         self._unsent_byte_count += len(frame)
         if self._unsent_byte_count > MAX_UNSENT_BYTES:
             raise self._abort(f"it left over {MAX_UNSENT_BYTES} bytes unread")
@@ -123,10 +131,13 @@ class TransportMiddleware:
     def __init__(self, wsgi_app: WSGIApplication) -> None:
         self._wsgi_app = wsgi_app
         self._sockets: set[BoundedSocket] = set()
+        self._is_closing = False
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         if environ.get("HTTP_UPGRADE", "").lower() != "websocket":
             return self._wsgi_app(environ, start_response)
+        if self._is_closing:
+            return ServiceUnavailable()(environ, start_response)
         # Decline per-message deflate: it compresses a broadcast once for each recipient, and the
         # size of an inflated message cannot be bounded here.
         environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
@@ -143,4 +154,6 @@ class TransportMiddleware:
             self._sockets.discard(bounded_socket)
 
     def close_sockets(self) -> None:
+        """Close every socket and refuse new ones."""
+        self._is_closing = True
         gevent.joinall([gevent.spawn(bounded_socket.close) for bounded_socket in self._sockets])
