@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { emitLayout } from '@/components/canvas/surface/testing/testSurface';
 import { pressButton } from '@/testing/queries';
 import { renderOfflineCanvas, renderOnlineCanvas } from '@/testing/renderCanvas';
 import { PhotoError } from '@/util/photoError';
@@ -13,6 +14,7 @@ const PHOTO = {
 
 it('adds the picked photo as an image path', async () => {
     const canvas = await renderOfflineCanvas();
+    await act(() => emitLayout(screen.container));
     jest.mocked(canvas.services.photos.pickPhoto).mockResolvedValue(PHOTO);
 
     await pressButton('Add image');
