@@ -110,7 +110,7 @@ test('the z range covers loaded paths and announced ones', () => {
     expect(document.getZRange('layer-1')).toEqual({ min: -3, max: 9 });
 });
 
-test('a search equals a scan after any small and large batches of edits', () => {
+test('a search equals a scan after any small and large batches of edits', async () => {
     const pathId = fc.nat(150).map(String);
     const edit = fc.oneof(
         { weight: 1, arbitrary: pathId.map((id): Edit => ({ type: 'delete', pathId: id })) },
@@ -125,7 +125,7 @@ test('a search equals a scan after any small and large batches of edits', () => 
         },
     );
     const bounds = { minX: 0, minY: 0, maxX: 600, maxY: 600 };
-    fc.assert(
+    await fc.assert(
         fc.property(fc.array(fc.array(edit, { maxLength: 100, size: 'max' })), (batches) => {
             const document = createDocumentWith();
             batches.forEach((edits) => document.applyEdits(edits));

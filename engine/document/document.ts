@@ -104,7 +104,6 @@ export const createDocument = (initialLayers: readonly Layer[]): MutableDocument
             chunk.forEach((path) => records.set(path.id, path));
             return writeRecords(records);
         },
-        setLayers: (nextLayers) => writeRecords(new Map(), nextLayers),
         extendZRange: (layerId, { min, max }) => {
             includeZ(layerId, min);
             includeZ(layerId, max);

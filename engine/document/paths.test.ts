@@ -8,8 +8,8 @@ import { IDENTITY_TRANSFORM } from '@/engine/geometry/transform';
 import { arbitraryPath, PROPERTY_OPTIONS } from '@/engine/testing/arbitraries';
 import { createTestImage, createTestPath, createTestSquare } from '@/engine/testing/paths';
 
-test('bounds enclose the painted area to within one unit', () => {
-    fc.assert(
+test('bounds enclose the painted area to within one unit', async () => {
+    await fc.assert(
         fc.property(arbitraryPath, (path) => {
             const curveBounds = getPolylineBounds(flattenSpline(getPathSpline(path), 0.001));
             const paintedBounds = expandBounds(curveBounds, path.strokeWidth / 2);

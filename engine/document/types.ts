@@ -93,7 +93,6 @@ export type MutableDocument = ReadonlyDocument & {
     ): DocumentChange;
     /** Stores a chunk of paths, replacing those with the same ids. */
     loadPaths(paths: readonly PathRecord[]): DocumentChange;
-    setLayers(layers: readonly Layer[]): DocumentChange;
     /** Accounts for stored paths that are not loaded yet, so that new paths stack above them. */
     extendZRange(layerId: string, range: ZRange): void;
 };

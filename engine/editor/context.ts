@@ -66,7 +66,7 @@ export const createEditorContext = (
     { document, commitChangeSet, generateId, random }: EditorOptions,
     getView: () => View,
 ): EditorContext => {
-    const state = createStore(createInitialState(document.getLayers()));
+    const state = createStore(createInitialState(document));
     const overlay = createStore(EMPTY_OVERLAY);
     const history = createHistory(document);
     const refusalListeners = new Set<(reason: RefusalReason) => void>();

@@ -154,7 +154,13 @@ test('setStyle brings values into the ranges and the notation of the server', ()
     });
 });
 
-test('the first editable layer is active at the start', () => {
+test('a drawing with content opens on its topmost layer in use', () => {
+    const paths = [createTestPath(), createTestPath({ id: 'top', layerId: 'layer-3' })];
+
+    expect(createTestEditor({ paths }).editor.state.getState().activeLayerId).toBe('layer-3');
+});
+
+test('an empty drawing opens on its lowest editable layer', () => {
     const document = createDocument(
         TEST_LAYERS.map((layer) => ({ ...layer, locked: layer.index < 2 })),
     );

@@ -17,10 +17,9 @@ import { clampNumber } from '@/engine/geometry/numbers';
 const handleDocumentChange = (context: EditorContext, change: DocumentChange): void => {
     const { activeLayerId, selection, selectedAnchor } = context.state.getState();
     if (change.layers) {
-        const layers = change.layers.after;
-        const hasActiveLayer = getLayerIds(layers).includes(activeLayerId);
+        const hasActiveLayer = getLayerIds(change.layers.after).includes(activeLayerId);
         context.updateState({
-            activeLayerId: hasActiveLayer ? activeLayerId : getDefaultLayerId(layers),
+            activeLayerId: hasActiveLayer ? activeLayerId : getDefaultLayerId(context.document),
         });
     }
     if (!selection) return;

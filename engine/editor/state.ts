@@ -1,7 +1,8 @@
 import { MAX_STROKE_WIDTH, MIN_OPACITY, MIN_STROKE_WIDTH } from '@/engine/constants';
 import { isLayerEditable } from '@/engine/document/layers';
-import type { Layer } from '@/engine/document/types';
+import type { Layer, ReadonlyDocument } from '@/engine/document/types';
 import type { EditorState, Overlay, PathStyle, RefusalReason, View } from '@/engine/editor/types';
+import { isBoundsEmpty } from '@/engine/geometry/bounds';
 import { clampNumber, roundNumber } from '@/engine/geometry/numbers';
 
 export const EMPTY_OVERLAY: Overlay = {
@@ -38,23 +39,31 @@ export const getDrawRefusal = (
     { isReadOnly, activeLayerId }: Pick<EditorState, 'isReadOnly' | 'activeLayerId'>,
 ): RefusalReason | null => (isReadOnly ? 'read_only' : getLayerRefusal(layers, activeLayerId));
 
-export const getDefaultLayerId = (layers: readonly Layer[]): string =>
-    (layers.find(isLayerEditable) ?? layers[0]).id;
+/** Prefers the topmost editable layer in use, so that a first stroke is not covered. */
+export const getDefaultLayerId = (document: ReadonlyDocument): string => {
+    const layers = document.getLayers();
+    const editableLayers = layers.filter(isLayerEditable);
+    // The z range also covers paths that are not loaded yet.
+    const usedLayers = editableLayers.filter(
+        ({ id }) => document.getZRange(id).max > 0 || !isBoundsEmpty(document.getLayerBounds(id)),
+    );
+    return (usedLayers.pop() ?? editableLayers[0] ?? layers[0]).id;
+};
 
-export const createInitialState = (layers: readonly Layer[]): EditorState => ({
+export const createInitialState = (document: ReadonlyDocument): EditorState => ({
     tool: 'pen',
     drawingTool: 'pen',
     style: DEFAULT_STYLE,
     eraserMode: 'split',
     eraserSize: 24,
     shapeKind: 'rectangle',
-    activeLayerId: getDefaultLayerId(layers),
+    activeLayerId: getDefaultLayerId(document),
     selection: null,
     selectedAnchor: null,
     canUndo: false,
     canRedo: false,
     isReadOnly: false,
-    drawRefusal: getLayerRefusal(layers, getDefaultLayerId(layers)),
+    drawRefusal: getLayerRefusal(document.getLayers(), getDefaultLayerId(document)),
 });
 
 /** Applies `changes` to `base`, in the ranges and the notation that the server accepts. */

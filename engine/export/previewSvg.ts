@@ -26,7 +26,7 @@ export type PreviewOptions = ContentOptions &
 
 /** The paths of a preview, without its images, take at most this many characters. */
 export const MAX_PREVIEW_LENGTH = 150_000;
-const DEFAULT_MAX_PATH_COUNT = 1_200;
+export const MAX_PREVIEW_PATH_COUNT = 1_200;
 const MAX_PREVIEW_IMAGE_COUNT = 8;
 
 /** All three are in units of the SVG. */
@@ -58,7 +58,7 @@ const selectLargestPaths = async (
     pathsByLayer: PathRecord[][],
     options: PreviewOptions,
 ): Promise<PathRecord[]> => {
-    const { maxPathCount = DEFAULT_MAX_PATH_COUNT } = options;
+    const { maxPathCount = MAX_PREVIEW_PATH_COUNT } = options;
     const sizeClasses = Array.from({ length: 33 }, (): PathRecord[] => []);
     for (const paths of pathsByLayer) {
         await options.yieldIfDue();

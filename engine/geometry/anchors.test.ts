@@ -8,8 +8,8 @@ import { getDistance } from '@/engine/geometry/vectors';
 import { arbitraryPath, PROPERTY_OPTIONS } from '@/engine/testing/arbitraries';
 import { samplePath } from '@/engine/testing/curves';
 
-test('adding an anchor leaves the curve in place', () => {
-    fc.assert(
+test('adding an anchor leaves the curve in place', async () => {
+    await fc.assert(
         fc.property(
             arbitraryPath,
             fc.nat(),

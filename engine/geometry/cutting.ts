@@ -1,4 +1,4 @@
-import { expandBounds, getPointsBounds, getPolylineBounds } from '@/engine/geometry/bounds';
+import { expandBounds, getPolylineBounds } from '@/engine/geometry/bounds';
 import {
     getSegmentCount,
     isSegmentOutside,
@@ -11,6 +11,7 @@ import { getLength, resizeVector, subtractVectors } from '@/engine/geometry/vect
 /** The area that a circle sweeps along a straight line. */
 export type Capsule = Readonly<{
     start: Point;
+    end: Point;
     /** A unit vector. */
     direction: Point;
     length: number;
@@ -29,8 +30,8 @@ export const createCapsule = (start: Point, end: Point, radius: number): Capsule
     const chord = subtractVectors(end, start);
     const length = getLength(chord);
     const direction = length > 0 ? resizeVector(chord, 1) : { x: 1, y: 0 };
-    const bounds = expandBounds(getPointsBounds([start, end]), radius);
-    return { start, direction, length, radius, bounds };
+    const bounds = expandBounds(getPolylineBounds([start.x, start.y, end.x, end.y]), radius);
+    return { start, end, direction, length, radius, bounds };
 };
 
 /** Returns the four control values of the part of a cubic between parameters `from` and `to`. */

@@ -10,9 +10,9 @@ const createAnchorLists = (value: fc.Arbitrary<number>) =>
 
 const anyFiniteAnchors = createAnchorLists(fc.double({ noNaN: true, noDefaultInfinity: true }));
 
-test('anchors with three decimals survive a round trip', () => {
+test('anchors with three decimals survive a round trip', async () => {
     const thousandths = fc.integer({ min: -1e12, max: 1e12 }).map((value) => value / 1000);
-    fc.assert(
+    await fc.assert(
         fc.property(createAnchorLists(thousandths), (anchors) => {
             expect(unpackAnchors(packAnchors(anchors))).toEqual(anchors);
         }),
@@ -20,8 +20,8 @@ test('anchors with three decimals survive a round trip', () => {
     );
 });
 
-test('any finite values unpack to finite values', () => {
-    fc.assert(
+test('any finite values unpack to finite values', async () => {
+    await fc.assert(
         fc.property(anyFiniteAnchors, (anchors) => {
             const values = unpackAnchors(packAnchors(anchors)).flatMap(Object.values);
             expect(values.filter(Number.isFinite)).toHaveLength(6 * anchors.length);
@@ -30,8 +30,8 @@ test('any finite values unpack to finite values', () => {
     );
 });
 
-test('JSON escapes no character of packed anchors', () => {
-    fc.assert(
+test('JSON escapes no character of packed anchors', async () => {
+    await fc.assert(
         fc.property(anyFiniteAnchors.map(packAnchors), (packed) => {
             expect(JSON.stringify(packed)).toBe(`"${packed}"`);
         }),

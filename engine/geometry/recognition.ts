@@ -14,18 +14,20 @@ import {
 /** The bounding box of a stroke in a frame turned by `angle`, and its points about the centre. */
 type OrientedBox = Readonly<{ angle: number; center: Point; radii: Point; offsets: Point[] }>;
 
+type Outline = Readonly<{ kind: 'rectangle' | 'ellipse'; box: OrientedBox; error: number }>;
+
 const POINT_COUNT = 48;
-const ANGLE_STEP_COUNT = 45;
+const ANGLE_STEP_COUNT = 30;
 const QUARTER_TURN = Math.PI / 2;
 
 /** The largest deviation from a line, as a fraction of its length. */
-const MAX_LINE_ERROR = 0.07;
+const MAX_LINE_ERROR = 0.09;
 /** The largest mean deviation from an outline, as a fraction of its mean radius. */
 const MAX_OUTLINE_ERROR = 0.1;
 /** The largest gap between a closed stroke's start and its last part, relative to its diagonal. */
 const MAX_GAP_RATIO = 0.2;
 /** A box within this angle of the screen's axes is aligned with them. */
-const ALIGNMENT_ANGLE = (9 * Math.PI) / 180;
+const ALIGNMENT_ANGLE = (10 * Math.PI) / 180;
 /** Radii within this ratio of each other become equal, which gives a circle or a square. */
 const EQUAL_RADII_RATIO = 1.12;
 /** A thinner loop is a line that was retraced. */
@@ -50,13 +52,6 @@ const measureBox = (points: Point[], angle: number): OrientedBox => {
     };
 };
 
-const findSmallestBox = (points: Point[], screenAngle: number): OrientedBox =>
-    Array.from({ length: ANGLE_STEP_COUNT }, (_, step) =>
-        measureBox(points, screenAngle + (step / ANGLE_STEP_COUNT - 0.5) * QUARTER_TURN),
-    ).reduce((smallest, box) =>
-        box.radii.x * box.radii.y < smallest.radii.x * smallest.radii.y ? box : smallest,
-    );
-
 const getRectangleError = ({ offsets, radii }: OrientedBox): number =>
     getMean(offsets.map(({ x, y }) => Math.min(radii.x - Math.abs(x), radii.y - Math.abs(y))));
 
@@ -69,27 +64,37 @@ const getEllipseError = ({ offsets, radii }: OrientedBox): number =>
         }),
     );
 
+/** Tries both outlines in the bounding box at every angle. */
+const findBestOutline = (points: Point[], screenAngle: number): Outline =>
+    Array.from({ length: ANGLE_STEP_COUNT }, (_, step) =>
+        measureBox(points, screenAngle + (step / ANGLE_STEP_COUNT - 0.5) * QUARTER_TURN),
+    )
+        .flatMap((box): Outline[] => [
+            { kind: 'rectangle', box, error: getRectangleError(box) },
+            { kind: 'ellipse', box, error: getEllipseError(box) },
+        ])
+        .reduce((best, outline) => (outline.error < best.error ? outline : best));
+
 const recognizeClosedShape = (points: Point[], screenAngle: number): Shape | null => {
-    const smallestBox = findSmallestBox(points, screenAngle);
+    const { kind, box, error } = findBestOutline(points, screenAngle);
+    const meanRadius = Math.sqrt(box.radii.x * box.radii.y);
     const gap = Math.min(
         ...points.slice(-POINT_COUNT / 4).map((point) => getDistance(point, points[0])),
     );
-    if (gap > MAX_GAP_RATIO * 2 * getLength(smallestBox.radii)) return null;
-    if (getAspectRatio(smallestBox.radii) > MAX_ASPECT_RATIO) return null;
-
-    const rectangleError = getRectangleError(smallestBox);
-    const ellipseError = getEllipseError(smallestBox);
-    const meanRadius = Math.sqrt(smallestBox.radii.x * smallestBox.radii.y);
-    const isMatch = Math.min(rectangleError, ellipseError) < MAX_OUTLINE_ERROR * meanRadius;
+    const isMatch =
+        error < MAX_OUTLINE_ERROR * meanRadius &&
+        gap < MAX_GAP_RATIO * 2 * getLength(box.radii) &&
+        getAspectRatio(box.radii) < MAX_ASPECT_RATIO;
     if (!isMatch) return null;
 
-    const isAligned = Math.abs(smallestBox.angle - screenAngle) < ALIGNMENT_ANGLE;
-    const { angle, center, radii } = isAligned ? measureBox(points, screenAngle) : smallestBox;
-    const hasEqualRadii = getAspectRatio(radii) < EQUAL_RADII_RATIO;
+    const isCircle = kind === 'ellipse' && getAspectRatio(box.radii) < EQUAL_RADII_RATIO;
+    const isAligned = isCircle || Math.abs(box.angle - screenAngle) < ALIGNMENT_ANGLE;
+    const { angle, center, radii } = isAligned ? measureBox(points, screenAngle) : box;
+    const hasEqualRadii = isCircle || getAspectRatio(radii) < EQUAL_RADII_RATIO;
     const cornerOffset = hasEqualRadii ? { x: meanRadius, y: meanRadius } : radii;
     const toCanvas = createRotation(angle);
     return {
-        kind: rectangleError < ellipseError ? 'rectangle' : 'ellipse',
+        kind,
         start: transformPoint(toCanvas, subtractVectors(center, cornerOffset)),
         end: transformPoint(toCanvas, addVectors(center, cornerOffset)),
         angle,

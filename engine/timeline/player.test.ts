@@ -52,7 +52,7 @@ const getSnapshot = (document: ReadonlyDocument) => [
     document.sortPaths([...document.getPaths()]),
 ];
 
-test('after any seeks the document equals a replay from the start', () => {
+test('after any seeks the document equals a replay from the start', async () => {
     const pathId = fc.constantFrom('a', 'b', 'c');
     const edit = fc.oneof(
         pathId.map(addPath),
@@ -61,7 +61,7 @@ test('after any seeks the document equals a replay from the start', () => {
         fc.record({ visible: fc.boolean() }).map(updateLayer),
         fc.constant(REVERSE_LAYERS),
     );
-    fc.assert(
+    await fc.assert(
         fc.property(
             fc.array(fc.array(edit, { minLength: 1, maxLength: 3 })),
             fc.array(fc.nat(10)),

@@ -232,8 +232,8 @@ describe('for any stroke and sweep in split mode', () => {
             };
         });
 
-    test('nothing remains under the sweep', () => {
-        fc.assert(
+    test('nothing remains under the sweep', async () => {
+        await fc.assert(
             fc.property(erasure, ({ trail, reach, fragments }) => {
                 const distances = fragments
                     .flatMap((path) => samplePath(path))
@@ -244,8 +244,8 @@ describe('for any stroke and sweep in split mode', () => {
         );
     });
 
-    test('nothing outside the sweep is lost', () => {
-        fc.assert(
+    test('nothing outside the sweep is lost', async () => {
+        await fc.assert(
             fc.property(erasure, ({ path, trail, reach, fragments }) => {
                 const outsidePoints = samplePath(path, 50).filter(
                     (point) => getPolylineDistance(trail, point) > reach + 0.02,
@@ -258,8 +258,8 @@ describe('for any stroke and sweep in split mode', () => {
         );
     });
 
-    test('every fragment lies on the original curve', () => {
-        fc.assert(
+    test('every fragment lies on the original curve', async () => {
+        await fc.assert(
             fc.property(erasure, ({ path, fragments }) => {
                 const points = fragments.flatMap((fragment) => samplePath(fragment, 10));
                 expect(Math.max(...measureDistances(points, [path], 5))).toBeLessThan(0.02);

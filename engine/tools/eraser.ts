@@ -4,11 +4,12 @@ import { getPathSpline, updatePathRecord } from '@/engine/document/paths';
 import type { Edit, PathRecord } from '@/engine/document/types';
 import { getLayerRefusal } from '@/engine/editor/state';
 import type { EraserMode, RefusalReason } from '@/engine/editor/types';
-import { intersectsBounds } from '@/engine/geometry/bounds';
+import { getBoundsCenter, getBoundsExtent, intersectsBounds } from '@/engine/geometry/bounds';
 import { createCapsule, cutSpline, type Capsule } from '@/engine/geometry/cutting';
 import { ANCHOR_DECIMALS } from '@/engine/geometry/packing';
 import { isPointInFill } from '@/engine/geometry/proximity';
 import type { Bounds, Point, Spline } from '@/engine/geometry/types';
+import { getSegmentDistance } from '@/engine/geometry/vectors';
 import type { Tool } from '@/engine/tools/types';
 
 /** A surviving part of a path. Later cuts use the unrounded `spline`, so errors do not add up. */
@@ -23,6 +24,12 @@ const isPathTouched = (path: PathRecord, capsule: Capsule): boolean => {
         (hasInterior(path) && isPointInFill(spline, capsule.start, capsule.radius / 2))
     );
 };
+
+/** Decodes nothing, which matters when a zoomed-out eraser covers thousands of paths. */
+const isPathCovered = ({ bounds }: PathRecord, { start, end, radius }: Capsule): boolean =>
+    getSegmentDistance(getBoundsCenter(bounds), start, end) +
+        getBoundsExtent(bounds) * Math.SQRT1_2 <
+    radius;
 
 const getPathRefusal = (path: PathRecord, mode: EraserMode): RefusalReason | null => {
     if (path.kind === 'image') return 'image_not_erasable';
@@ -47,10 +54,11 @@ export const startEraser: Tool = (context, origin) => {
 
     /** Returns what remains of `path`, or null when `capsule` removes nothing more from it. */
     const erasePath = (path: PathRecord, capsule: Capsule): readonly Fragment[] | null => {
-        if (eraserMode === 'whole') {
-            return !erasedPaths.has(path.id) && isPathTouched(path, capsule) ? [] : null;
-        }
         const previousFragments = erasedPaths.get(path.id)?.fragments;
+        if (previousFragments?.length === 0) return null;
+        if (isPathCovered(path, capsule)) return [];
+        if (eraserMode === 'whole') return isPathTouched(path, capsule) ? [] : null;
+
         const isClosed = path.closed && !previousFragments;
         let isCut = false;
         const fragments = (

@@ -9,7 +9,7 @@ import type { PathGeometry } from '@/engine/document/paths';
 import type { PathRecord } from '@/engine/document/types';
 import { commitNewPaths, createNewPath } from '@/engine/editor/newPath';
 import { EMPTY_OVERLAY, getScreenAngle } from '@/engine/editor/state';
-import { getPolylineBounds } from '@/engine/geometry/bounds';
+import { getBoundsExtent, getPolylineBounds } from '@/engine/geometry/bounds';
 import { fitCurve } from '@/engine/geometry/fitting/fitCurve';
 import { recognizeShape } from '@/engine/geometry/recognition';
 import type { Point, Polyline } from '@/engine/geometry/types';
@@ -45,8 +45,7 @@ export const startPen: Tool = (context, origin) => {
     };
 
     const createSnappedPath = (): PathRecord | null => {
-        const { minX, minY, maxX, maxY } = getPolylineBounds(points);
-        if (Math.max(maxX - minX, maxY - minY) * view.zoom < MIN_SNAP_SIZE) return null;
+        if (getBoundsExtent(getPolylineBounds(points)) * view.zoom < MIN_SNAP_SIZE) return null;
         const shape = recognizeShape(points, getScreenAngle(view));
         const geometry =
             shape &&

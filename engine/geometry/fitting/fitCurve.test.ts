@@ -32,8 +32,8 @@ const arbitraryStroke = fc
         return positions;
     });
 
-test('every sample is within the tolerance of the curve', () => {
-    fc.assert(
+test('every sample is within the tolerance of the curve', async () => {
+    await fc.assert(
         fc.property(arbitraryStroke, (positions) => {
             const curve = fitPolyline(positions);
             const errors = toPoints(positions).map((point) => getPolylineDistance(curve, point));
@@ -43,8 +43,8 @@ test('every sample is within the tolerance of the curve', () => {
     );
 });
 
-test('the curve has no spike between samples', () => {
-    fc.assert(
+test('the curve has no spike between samples', async () => {
+    await fc.assert(
         fc.property(arbitraryStroke, (positions) => {
             const samples = toPoints(positions);
             const excesses = getPolylinePoints(fitPolyline(positions)).map((point) =>
