@@ -16,6 +16,7 @@ import {
 import { createArc, drawLine, drawStroke, tapCanvas } from '@/e2e/testing/canvasTouches';
 import { exportDrawing, openSvg } from '@/e2e/testing/exportFile';
 import { expect, test } from '@/e2e/testing/fixtures';
+import { addImage } from '@/e2e/testing/images';
 import { getButton } from '@/e2e/testing/screens';
 
 /** The part of the canvas that no bar or compass covers. */
@@ -42,6 +43,9 @@ const drawWithEveryTool = async (page: Page) => {
     await tapCanvas(page, [70, 200]);
     await getButton(page, 'Copy').tap();
     await drawLine(page, [110, 230], [110, 400]);
+
+    await addImage(page);
+    await drawLine(page, [195, 400], [225, 410]);
 
     await changeLayers(page, 'Layer 2');
     await selectTool(page, 'Pen');

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { spacing } from '@/util/theme';
 
 import { useSavePalette } from '@/hooks/mutations/useSavePalette';
 import { useSetDefaultPalette } from '@/hooks/mutations/useSetDefaultPalette';
@@ -78,13 +80,15 @@ const PaletteForm = (): ReactElement => {
         />
     );
     const footer = (
-        <>
+        <View style={styles.footer}>
             {drawingId !== undefined && (
                 <TextButton
+                    isLarge
                     variant="secondary"
                     label={formatMessage('palettes.setDefault')}
                     isDisabled={isSaving}
                     onPress={handleSetDefault}
+                    style={styles.wideButton}
                 />
             )}
             <TextButton
@@ -92,8 +96,9 @@ const PaletteForm = (): ReactElement => {
                 label={formatMessage(original && !isOwn ? 'paletteEditor.saveCopy' : 'common.save')}
                 isDisabled={isSaving}
                 onPress={() => saveDraft(isOwn && id === defaultPalette?.id)}
+                style={drawingId === undefined && styles.wideButton}
             />
-        </>
+        </View>
     );
 
     return (
@@ -126,3 +131,8 @@ const PaletteEditorPage = (): ReactElement | null => {
 };
 
 export default PaletteEditorPage;
+
+const styles = StyleSheet.create({
+    footer: { flexDirection: 'row', gap: spacing.sm },
+    wideButton: { flex: 1 },
+});

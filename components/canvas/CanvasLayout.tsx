@@ -7,7 +7,7 @@ import { colors, sizes, spacing } from '@/util/theme';
 
 import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useBarInsets } from '@/hooks/useBarInsets';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreference } from '@/hooks/usePreference';
 
 import { TOOLBAR_WIDTH } from '@/components/canvas/dock/Toolbar';
 import CanvasPills from '@/components/canvas/status/CanvasPills';
@@ -27,7 +27,7 @@ type CanvasLayoutProps = {
 /** The drawing surface, edge to edge, under the floating bars. */
 const CanvasLayout = ({ canvas, topBar, bottomBar, children }: CanvasLayoutProps): ReactElement => {
     const isFocused = useIsFocused();
-    const [{ isStylusOnly }] = usePreferences();
+    const [isStylusOnly] = usePreference('isStylusOnly');
     const { top, bottom, left, right } = useBarInsets();
     const [bottomBarHeight, setBottomBarHeight] = useState<number>(ESTIMATED_BOTTOM_BAR_HEIGHT);
     const insets = useMemo(

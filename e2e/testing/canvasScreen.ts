@@ -57,7 +57,7 @@ export const closeSheet = async (page: Page) => {
 export const changeLayers = async (page: Page, ...controlNames: string[]) => {
     await getButton(page, 'Layers').tap();
     for (const name of controlNames) {
-        await getSheet(page, 'Layers').getByLabel(name, { exact: true }).tap();
+        await getOption(page, name).or(getButton(page, name)).tap();
     }
     await closeSheet(page);
 };

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSetDefaultPalette } from '@/hooks/mutations/useSetDefaultPalette';
+import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
 import type { Palette } from '@/sync/palettes/types';
@@ -12,8 +13,9 @@ type PaletteSave = {
 };
 
 export const useSavePalette = (): UseMutationResult<void, Error, PaletteSave> => {
+    const formatMessage = useFormatMessage();
     const { palettes } = useRuntime();
-    const { showError } = useToast();
+    const { showToast } = useToast();
     const defaultChange = useSetDefaultPalette();
 
     return useMutation({
@@ -21,6 +23,7 @@ export const useSavePalette = (): UseMutationResult<void, Error, PaletteSave> =>
             await palettes.savePalette(palette);
             if (drawingId) await defaultChange.mutateAsync({ drawingId, palette });
         },
-        onError: (error) => showError(error),
+        onError: () =>
+            showToast({ message: formatMessage('paletteEditor.saveFailed'), tone: 'danger' }),
     });
 };

@@ -8,7 +8,7 @@ import { hasLostAccess } from '@/util/syncState';
 import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useDrawingSummary } from '@/hooks/useDrawingSummary';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreference } from '@/hooks/usePreference';
 import { useSheets } from '@/hooks/useSheets';
 import { useStore } from '@/hooks/useStore';
 
@@ -25,7 +25,7 @@ type CanvasMenuSheetProps = Pick<OpenCanvas, 'session' | 'camera'>;
 const CanvasMenuSheet = ({ session, camera }: CanvasMenuSheetProps): ReactElement => {
     const formatMessage = useFormatMessage();
     const { openSheet, closeSheet } = useSheets();
-    const [{ isStylusOnly }, updatePreferences] = usePreferences();
+    const [isStylusOnly, setIsStylusOnly] = usePreference('isStylusOnly');
     const drawing = useDrawingSummary(session.drawingId);
     const zoom = useStore(camera.restingViewport, (viewport) => viewport?.camera.zoom ?? 1);
     const isAccessLost = useStore(session.status, hasLostAccess);
@@ -51,7 +51,7 @@ const CanvasMenuSheet = ({ session, camera }: CanvasMenuSheetProps): ReactElemen
                     label={formatMessage('canvasMenu.stylusOnly')}
                     description={formatMessage('canvasMenu.stylusOnlyDescription')}
                     isOn={isStylusOnly}
-                    onChange={(isOn) => updatePreferences({ isStylusOnly: isOn })}
+                    onChange={setIsStylusOnly}
                 />
                 <Row
                     icon={Hand}

@@ -4,9 +4,13 @@ import type { PaletteApi, PaletteRecord, RemotePalette } from '@/sync/palettes/t
 export const createFakePaletteServer = () => {
     const rows = new Map<string, RemotePalette>();
 
-    const listPalettes = (userId: string) => [...rows.values()].filter(({ ownerId }) => ownerId === userId);
+    const listPalettes = (userId: string) =>
+        [...rows.values()].filter(({ ownerId }) => ownerId === userId);
 
-    const writePalette = (ownerId: string, { id, name, swatches, isDeleted, updatedAt }: PaletteRecord) => {
+    const writePalette = (
+        ownerId: string,
+        { id, name, swatches, isDeleted, updatedAt }: PaletteRecord,
+    ) => {
         const key = `${ownerId}/${id}`;
         const stored = rows.get(key);
         if (stored && Date.parse(stored.updatedAt) >= updatedAt) return stored;

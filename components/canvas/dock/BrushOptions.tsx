@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { colors } from '@/util/theme';
 
 import { useFormatMessage } from '@/hooks/useFormatMessage';
-import { usePreferences } from '@/hooks/usePreferences';
+import { usePreference } from '@/hooks/usePreference';
 import { useServices } from '@/hooks/useServices';
 import { useStore } from '@/hooks/useStore';
 
@@ -22,9 +22,9 @@ const BrushOptions = ({ editor, palette, actions }: ToolOptionsProps): ReactElem
     const formatMessage = useFormatMessage();
     const { haptics } = useServices();
     const { height } = useWindowDimensions();
-    const [preferences, updatePreferences] = usePreferences();
+    const [sliderPreference, setSliderPreference] = usePreference('hasStyleSliders');
     const pathStyle = useStore(editor.state, (state) => state.style);
-    const hasSliders = preferences.hasStyleSliders ?? height >= MIN_WINDOW_HEIGHT_WITH_SLIDERS;
+    const hasSliders = sliderPreference ?? height >= MIN_WINDOW_HEIGHT_WITH_SLIDERS;
 
     const handleStartEyedropper = (): void => {
         haptics.playFeedback('longPress');
@@ -46,7 +46,7 @@ const BrushOptions = ({ editor, palette, actions }: ToolOptionsProps): ReactElem
                     label={formatMessage('style.sliders')}
                     aria-expanded={hasSliders}
                     color={hasSliders ? colors.link : colors.secondaryText}
-                    onPress={() => updatePreferences({ hasStyleSliders: !hasSliders })}
+                    onPress={() => setSliderPreference(!hasSliders)}
                 />
             </PaletteStrip>
             {hasSliders && <StyleSliders pathStyle={pathStyle} onChange={editor.setStyle} />}
