@@ -16,6 +16,8 @@ export type FileStorage = {
     hasFile(path: string): Promise<boolean>;
     writeText(path: string, text: string): Promise<void>;
     readBase64(path: string): Promise<string>;
+    /** Resolves with the `data:` URI of a copy of the image that is at most 320 pixels wide or high. */
+    readImagePreview(path: string): Promise<string>;
     copyFile(sourcePath: string, targetPath: string): Promise<void>;
     /** Removes a file, or a directory with its contents. A missing `path` is not an error. */
     removePath(path: string): Promise<void>;

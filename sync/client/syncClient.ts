@@ -81,6 +81,7 @@ export const createSyncClient = (
     const joinRoom = async (): Promise<void> => {
         catchUpRange = { start: getSequenceNumber(), end: await requestHead('drawing:join') };
         isInRoom = true;
+        context.events.onRoomJoin(drawingId);
     };
 
     const leaveRoom = (): void => {

@@ -7,6 +7,7 @@ import type { StoredDrawing } from '@/sync/storage/storedDrawing';
 
 /** What a sync client learns about its drawing as a whole. */
 export type SyncEvents = {
+    onRoomJoin(drawingId: string): void;
     onDrawingResponse(drawing: RemoteDrawing): void;
     onAccessLoss(drawingId: string, accessLoss: AccessLoss): void;
     /** The server's log does not hold the device's last confirmed operation. */

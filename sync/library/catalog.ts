@@ -89,7 +89,7 @@ export const createCatalog = (context: LibraryContext): Catalog => {
         await removeData(location);
     };
 
-    const readDrawings = async (): Promise<LocalDrawing[]> => {
+    const listStoredDrawings = async (): Promise<void> => {
         const slicer = createTimeSlicer(clock);
         const locationsByHeadKey = new Map<string, DrawingLocation>();
         await slicer.visitItems(await storage.getAllKeys(), (key) => {
@@ -98,13 +98,11 @@ export const createCatalog = (context: LibraryContext): Catalog => {
         });
 
         const heads = await readOptionalRows(storage, [...locationsByHeadKey.keys()]);
-        const drawings: LocalDrawing[] = [];
         await slicer.visitItems([...locationsByHeadKey.values()].entries(), ([index, location]) => {
             const head = heads[index];
             if (head === null) removeData(location).catch(ignoreError);
-            else drawings.push(buildDrawing(location, decodeHead(head)));
+            else listDrawing(buildDrawing(location, decodeHead(head)));
         });
-        return drawings;
     };
 
     const reconcileDrawings = (): void =>
@@ -119,7 +117,7 @@ export const createCatalog = (context: LibraryContext): Catalog => {
         load: coalesceTask(async () => {
             if (phase === 'ready') return;
             try {
-                (await readDrawings()).forEach(listDrawing);
+                await listStoredDrawings();
                 phase = 'ready';
                 reconcileDrawings();
             } catch (error) {

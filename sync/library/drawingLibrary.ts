@@ -32,6 +32,8 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
         blockedUserIds,
         getUserId: () => currentUser?.id ?? null,
         events: {
+            // `drawing:updated` reaches only the sockets in the room.
+            onRoomJoin: (drawingId) => refreshInBackground(drawingId),
             onDrawingResponse: (drawing) => onlineDrawings.recordDrawing(drawing),
             onAccessLoss: (drawingId, loss) => onlineDrawings.recordAccessLoss(drawingId, loss),
             onDivergence: (drawingId) => recoverFromDivergence(drawingId),
@@ -91,6 +93,10 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
     const hasLostAccess = ({ stored }: LocalDrawing): boolean =>
         stored.getMetadata().accessLoss !== null;
 
+    const refreshInBackground = (drawingId: string): void => {
+        onlineDrawings.refreshDrawing(drawingId).catch(ignoreError);
+    };
+
     const resumeOnlineWork = createCommand(() => {
         if (realtime.status.getState().isConnected) mover.resumeMoves();
         return onlineDrawings.refreshDrawings();
@@ -103,9 +109,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
     realtime.subscribe('kicked', ({ drawingId, reason }) =>
         onlineDrawings.recordAccessLoss(drawingId, reason),
     );
-    realtime.subscribe('drawing:updated', ({ drawingId }) => {
-        onlineDrawings.refreshDrawing(drawingId).catch(ignoreError);
-    });
+    realtime.subscribe('drawing:updated', ({ drawingId }) => refreshInBackground(drawingId));
 
     return {
         state: summaries.state,

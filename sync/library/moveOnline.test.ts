@@ -7,15 +7,15 @@ import { createTestWorld, getContent, getDocument, getPaths } from '@/sync/testi
 const PATH_COUNT = 500;
 const FREE = { isPro: false };
 
-const createOriginal = async () => {
+const createOriginal = async (pathCount = PATH_COUNT) => {
     const world = createTestWorld();
-    const paths = Array.from({ length: PATH_COUNT }, () => world.buildPath());
+    const paths = Array.from({ length: pathCount }, () => world.buildPath());
     return { world, ...(await world.startOfflineDrawing(paths, 'ada')) };
 };
 
 /** Starts a move and loses the connection after its first batch. */
-const interruptMove = async () => {
-    const { world, device, drawingId, session } = await createOriginal();
+const interruptMove = async (pathCount?: number) => {
+    const { world, device, drawingId, session } = await createOriginal(pathCount);
     device.conditions.getDelays = ({ name }) => [name === 'op' ? 100 : 0];
     device.library.moveOnline(drawingId, FREE).catch(() => {});
     await world.clock.advanceTime(250);
@@ -168,6 +168,17 @@ describe('an interrupted move', () => {
 
         expect(device.network.getRequests('op').flat()).toHaveLength(300);
         expect(world.getLog(targetId)).toHaveLength(PATH_COUNT);
+    });
+
+    test('skips no path when its chunks then load in another order', async () => {
+        const { world, device, session, targetId } = await interruptMove(2_000);
+        session.saveView({ x: 99_000, y: 99_000, zoom: 1, rotationDeg: 0 });
+        await session.waitUntilPersisted();
+        device.restart();
+
+        await device.setOnline(true);
+
+        expect(world.getLog(targetId)).toHaveLength(2_000);
     });
 
     test('starts over when the server has lost its first batch', async () => {

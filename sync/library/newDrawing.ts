@@ -7,6 +7,7 @@ import type { ProgressListener } from '@/sync/ports';
 import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
 import type { DrawingHead } from '@/sync/storage/head';
 import type { DrawingLocation } from '@/sync/storage/keys';
+import { createLoadedSnapshot } from '@/sync/storage/loadedSnapshot';
 import { writeSnapshot } from '@/sync/storage/snapshot';
 
 export type NewDrawing = {
@@ -52,7 +53,13 @@ export const writeNewDrawing = async (
         for (const [imageUrl, sourcePath] of imageSources) {
             await ports.files.copyFile(sourcePath, getImagePath(location, imageUrl));
         }
-        const { manifestIds } = await writeSnapshot(ports, stored, [], paths, onProgress);
+        const { manifestIds } = await writeSnapshot(
+            ports,
+            stored,
+            createLoadedSnapshot(),
+            paths,
+            onProgress,
+        );
         return { manifestIds, isThumbnailStale: paths.size > 0 };
     });
 

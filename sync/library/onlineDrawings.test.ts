@@ -121,6 +121,16 @@ describe('a viewer', () => {
         expect(getPaths(benSession)).toEqual(getPaths(adaSession));
     });
 
+    test('learns of a new role on opening the drawing', async () => {
+        const { world, drawingId, ben, benSession } = await replayAfter(demoteBen);
+        benSession.close();
+        await world.clock.advanceTime(0);
+
+        world.server.setRole(drawingId, 'ben', 'editor');
+
+        expect((await ben.openDrawing(drawingId)).status.getState().readOnlyReason).toBeNull();
+    });
+
     test('can edit as soon as the owner restores the role', async () => {
         const { world, drawingId, benSession } = await replayAfter(demoteBen);
 

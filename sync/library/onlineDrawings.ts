@@ -22,9 +22,19 @@ export type OnlineDrawings = {
 
 export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog): OnlineDrawings => {
     const { api } = context.ports;
-    /** The drawings of which the device knows more than the list that is being fetched. */
-    const supersededIds = new Set<string>();
+    const lastRevisionsById = new Map<string, number>();
     const removingIds = new Set<string>();
+    let revisionCount = 0;
+
+    /** A request takes its revision when it starts, since responses can arrive in any order. */
+    const takeRevision = (): number => ++revisionCount;
+
+    /** Returns false when the device already has later information on the drawing. */
+    const acceptRevision = (drawingId: string, revision = takeRevision()): boolean => {
+        if (revision <= (lastRevisionsById.get(drawingId) ?? 0)) return false;
+        lastRevisionsById.set(drawingId, revision);
+        return true;
+    };
 
     const storeDrawing = (remote: RemoteDrawing): LocalDrawing => {
         const remoteMetadata = decodeMetadata(remote);
@@ -47,7 +57,7 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
     };
 
     const recordDrawing = (remote: RemoteDrawing): LocalDrawing => {
-        supersededIds.add(remote.id);
+        acceptRevision(remote.id);
         return storeDrawing(remote);
     };
 
@@ -61,7 +71,7 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
     };
 
     const recordAccessLoss = (drawingId: string, accessLoss: AccessLoss): void => {
-        supersededIds.add(drawingId);
+        acceptRevision(drawingId);
         const drawing = catalog.findDrawing(drawingId);
         if (!drawing) return;
         if (hasContentToKeep(drawing) && !removingIds.has(drawingId)) {
@@ -80,23 +90,29 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
     };
 
     const refreshDrawing = async (drawingId: string): Promise<void> => {
+        const revision = takeRevision();
         try {
-            recordDrawing(await awaitForCurrentUser(api.getDrawing(drawingId)));
+            const remote = await awaitForCurrentUser(api.getDrawing(drawingId));
+            if (acceptRevision(drawingId, revision)) storeDrawing(remote);
         } catch (error) {
             const accessLoss = getAccessLoss(error);
             if (!accessLoss) throw error;
-            recordAccessLoss(drawingId, accessLoss);
+            if (acceptRevision(drawingId, revision)) recordAccessLoss(drawingId, accessLoss);
         }
     };
 
-    const storePage = async (remotes: readonly RemoteDrawing[]): Promise<void> => {
+    const storePage = async (
+        remotes: readonly RemoteDrawing[],
+        revision: number,
+    ): Promise<void> => {
         const originals = catalog.getDrawingsOf(null).map(({ stored }) => stored.getMetadata());
         const moveTargetIds = new Set(originals.map(({ move }) => move?.targetDrawingId));
         const cancelledIds = new Set(originals.flatMap((original) => original.cancelledTargetIds));
         await Promise.allSettled(
             remotes.map((remote) => {
                 if (cancelledIds.has(remote.id)) return api.deleteDrawing(remote.id);
-                if (moveTargetIds.has(remote.id) || supersededIds.has(remote.id)) return null;
+                if (moveTargetIds.has(remote.id) || !acceptRevision(remote.id, revision))
+                    return null;
                 return storeDrawing(remote).stored.flush();
             }),
         );
@@ -107,21 +123,21 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
         const userId = context.getUserId();
         if (userId === null) return;
 
-        supersededIds.clear();
+        const revision = takeRevision();
         const listedIds = new Set<string>();
         let cursor: string | null = null;
         do {
             const page: DrawingPage = await awaitForCurrentUser(api.getDrawings(cursor));
             page.items.forEach(({ id }) => listedIds.add(id));
-            await awaitForCurrentUser(storePage(page.items));
+            await awaitForCurrentUser(storePage(page.items, revision));
             cursor = page.nextCursor;
         } while (cursor !== null);
 
         // Only the server's refusal proves a loss of access, and tells which kind it is.
         for (const { stored } of catalog.getDrawingsOf(userId)) {
             const { drawingId } = stored.location;
-            const isKnown = listedIds.has(drawingId) || supersededIds.has(drawingId);
-            if (!isKnown && !stored.getMetadata().accessLoss) await refreshDrawing(drawingId);
+            if (listedIds.has(drawingId) || stored.getMetadata().accessLoss) continue;
+            await refreshDrawing(drawingId);
         }
     });
 
@@ -144,7 +160,7 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
             } finally {
                 removingIds.delete(drawingId);
             }
-            supersededIds.add(drawingId);
+            acceptRevision(drawingId);
             await catalog.removeDrawing(drawing);
         },
         resetDrawing: ({ stored }) => {

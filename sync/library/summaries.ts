@@ -32,11 +32,13 @@ const hasCurrentThumbnail = (metadata: DrawingMetadata): boolean =>
 const createSummary = (drawing: LocalDrawing, move: MoveStatus | null): DrawingSummary => {
     const { stored } = drawing;
     const metadata = stored.getMetadata();
+    const { title, defaultPalette } = getSettings(metadata);
     const hasAccess = metadata.accessLoss === null;
     return {
         id: stored.location.drawingId,
         mode: stored.location.userId === null ? 'offline' : 'online',
-        ...getSettings(metadata),
+        title,
+        defaultPalette,
         role: metadata.role,
         updatedAt: metadata.updatedAt,
         thumbnailPath: metadata.thumbnailPath,

@@ -1,7 +1,9 @@
 import type { StoragePorts } from '@/sync/ports';
 import type { ReplicaState } from '@/sync/replica/replicaState';
 import { coalesceTask, ignoreError } from '@/sync/scheduling/tasks';
-import { type Chunk, writeSnapshot } from '@/sync/storage/snapshot';
+import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
+import type { LoadedSnapshot } from '@/sync/storage/loadedSnapshot';
+import { writeSnapshot } from '@/sync/storage/snapshot';
 import type { StoredDrawing } from '@/sync/storage/storedDrawing';
 
 export const COMPACTION_ENTRY_COUNT = 500;
@@ -13,26 +15,22 @@ export type Compactor = {
     compactIfDue(): Promise<void>;
 };
 
-/** `snapshot.chunks` must hold every chunk of the drawing, and is replaced by each compaction. */
+/** `snapshot` must hold every chunk of the drawing. Each compaction updates it. */
 export const createCompactor = (
     ports: StoragePorts,
     stored: StoredDrawing,
     state: ReplicaState,
-    snapshot: { chunks: readonly Chunk[] },
+    snapshot: LoadedSnapshot,
 ): Compactor => {
     let entryCountAtLastAttempt = 0;
 
     const switchSnapshot = async (): Promise<void> => {
         // Edits continue while the chunks are written, and stay in the overlay.
         const changes = new Map(state.overlay);
-        const { chunks, manifestIds } = await writeSnapshot(
-            ports,
-            stored,
-            snapshot.chunks,
-            changes,
-        );
-        snapshot.chunks = chunks;
-        changes.forEach((record, pathId) => {
+        const { chunks, manifestIds } = await writeSnapshot(ports, stored, snapshot, changes);
+        const slicer = createTimeSlicer(ports.clock);
+        await snapshot.replaceChunks(slicer, chunks);
+        await slicer.visitItems(changes, ([pathId, record]) => {
             if (state.overlay.get(pathId) === record) state.overlay.delete(pathId);
         });
         stored.replaceLog(state.createCheckpoint(), { manifestIds });
@@ -47,7 +45,7 @@ export const createCompactor = (
         try {
             await switchSnapshot();
         } finally {
-            const chunkIds = snapshot.chunks.map((chunk) => chunk.descriptor.id);
+            const chunkIds = snapshot.getChunks().map((chunk) => chunk.descriptor.id);
             await stored.removeStaleRows(
                 new Set(chunkIds.concat(stored.getMetadata().manifestIds)),
             );

@@ -63,6 +63,18 @@ describe('the thumbnail', () => {
         );
     });
 
+    test('embeds a preview of each image', async () => {
+        const world = createTestWorld();
+        const { device, drawingId, session } = await world.startOfflineDrawing();
+
+        await world.addImage(device, session);
+        session.close();
+        await world.clock.advanceTime(1_000);
+
+        const thumbnail = device.files.readText(device.getSummary(drawingId)!.thumbnailPath!);
+        expect(thumbnail).toContain(await device.files.readImagePreview('picked/photo.png'));
+    });
+
     test('replaces the previous file under a new name when the edits pause', async () => {
         const world = createTestWorld();
         const { device, drawingId, session } = await world.startOfflineDrawing([world.buildPath()]);

@@ -12,6 +12,7 @@ import {
 } from '@/sync/replica/visibleState';
 import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
 import type { SavedView } from '@/sync/session/types';
+import { createLoadedSnapshot } from '@/sync/storage/loadedSnapshot';
 import { splitIntoBatches } from '@/sync/storage/rows';
 import {
     type Chunk,
@@ -55,7 +56,7 @@ export const openContent = (
     onProgress: () => void,
 ): DrawingContent => {
     const document = createDocument(getVisibleLayers(state, stored.getMetadata()));
-    const snapshot: { chunks: Chunk[] } = { chunks: [] };
+    const snapshot = createLoadedSnapshot();
     const compactor = createCompactor(ports, stored, state, snapshot);
     const thumbnailWriter = createThumbnailWriter(ports, stored, document);
     const slicer = createTimeSlicer(ports.clock);
@@ -67,7 +68,7 @@ export const openContent = (
         const metadata = stored.getMetadata();
         const layers = targets.has(null) ? getVisibleLayers(state, metadata) : undefined;
         const hasNewLayers = layers && !isJsonEqual(layers, document.getLayers());
-        const records = getVisibleRecords(state, metadata, snapshot.chunks, targets);
+        const records = getVisibleRecords(state, metadata, snapshot, targets);
         document.writeRecords(records, hasNewLayers ? layers : undefined);
     };
 
@@ -94,22 +95,23 @@ export const openContent = (
             }))
             .sort((first, second) => first.screenDistance - second.screenDistance);
 
-        for (const { descriptor, screenDistance } of candidates) {
+        for (const [index, { descriptor, screenDistance }] of candidates.entries()) {
             if (phase === 'loading' && screenDistance > FIRST_VIEWPORT_RADIUS) {
                 phase = 'partial';
                 onProgress();
             }
             const chunk = await readChunk(ports, stored, descriptor);
-            snapshot.chunks.push(chunk);
-            await showChunk(chunk, snapshot.chunks.length / descriptors.length);
+            snapshot.addChunk(chunk);
+            await showChunk(chunk, (index + 1) / descriptors.length);
         }
     };
 
     /** A download is ordered by path id, and the spatial index is built faster area by area. */
     const loadFirstSnapshot = async (): Promise<void> => {
         await compactor.compactIfDue();
-        for (const [index, chunk] of snapshot.chunks.entries()) {
-            await showChunk(chunk, (index + 1) / snapshot.chunks.length);
+        const chunks = snapshot.getChunks();
+        for (const [index, chunk] of chunks.entries()) {
+            await showChunk(chunk, (index + 1) / chunks.length);
         }
     };
 
@@ -164,7 +166,9 @@ export const openContent = (
         },
         listConfirmedPaths: async () => {
             await compactor.compact();
-            return snapshot.chunks.flatMap((chunk) => chunk.paths);
+            return [...snapshot.getChunks()]
+                .sort((first, second) => (first.descriptor.id < second.descriptor.id ? -1 : 1))
+                .flatMap((chunk) => chunk.paths);
         },
         startClose: (isInUse) => void closeContent(isInUse),
     };

@@ -1,5 +1,6 @@
 import type { ReadonlyDocument } from '@/engine/document/types';
 import { createPreviewSvg } from '@/engine/export/previewSvg';
+import { getImagePath } from '@/sync/images/imageFiles';
 import type { StoragePorts } from '@/sync/ports';
 import { coalesceTask, ignoreError } from '@/sync/scheduling/tasks';
 import { createTimer } from '@/sync/scheduling/timer';
@@ -31,11 +32,27 @@ export const createThumbnailWriter = (
     document: ReadonlyDocument,
 ): ThumbnailWriter => {
     const idleTimer = createTimer(clock, () => void write().catch(ignoreError));
+    const imagePreviewsByUrl = new Map<string, string>();
+
+    /** Returns null for an image that is not on the device. */
+    const loadImageHref = async (imageUrl: string): Promise<string | null> => {
+        const preview =
+            imagePreviewsByUrl.get(imageUrl) ??
+            (await files
+                .readImagePreview(getImagePath(stored.location, imageUrl))
+                .catch(() => null));
+        if (preview) imagePreviewsByUrl.set(imageUrl, preview);
+        return preview;
+    };
 
     /** Each version has a new name, because images are cached by their URI. */
     const writeFile = async (): Promise<string | null> => {
         const { yieldIfDue } = createTimeSlicer(clock);
-        const svg = await createPreviewSvg(document, { ...THUMBNAIL_OPTIONS, yieldIfDue });
+        const svg = await createPreviewSvg(document, {
+            ...THUMBNAIL_OPTIONS,
+            yieldIfDue,
+            loadImageHref,
+        });
         if (svg === null || stored.isStopped()) return null;
         const path = `${getDrawingDirectory(stored.location)}/thumbnail-${generateId()}.svg`;
         await files.writeText(path, svg);

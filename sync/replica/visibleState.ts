@@ -7,6 +7,7 @@ import {
     type ReplicaState,
 } from '@/sync/replica/replicaState';
 import type { DrawingMetadata } from '@/sync/storage/head';
+import type { LoadedSnapshot } from '@/sync/storage/loadedSnapshot';
 import type { Chunk } from '@/sync/storage/snapshot';
 
 /**
@@ -35,27 +36,15 @@ export const getVisibleLayers = (
 export const getVisibleRecords = (
     state: ReplicaState,
     metadata: DrawingMetadata,
-    chunks: readonly Chunk[],
+    snapshot: LoadedSnapshot,
     targets: Iterable<EditTarget>,
 ): Map<string, PathRecord | null> => {
     const records = new Map<string, PathRecord | null>();
-    const snapshotPathIds = new Set<string>();
-
     for (const pathId of targets) {
         if (pathId === null) continue;
         const operation = getVisibleOperations(state, metadata, pathId).pop();
         const record = operation ? getEditRecord(operation.edit) : state.overlay.get(pathId);
-        records.set(pathId, record ?? null);
-        if (record === undefined) snapshotPathIds.add(pathId);
-    }
-
-    // Only a rejection gets here, so a scan costs less than an index of the snapshot would.
-    if (snapshotPathIds.size > 0) {
-        chunks.forEach((chunk) =>
-            chunk.paths.forEach((path) => {
-                if (snapshotPathIds.has(path.id)) records.set(path.id, path);
-            }),
-        );
+        records.set(pathId, record === undefined ? (snapshot.findPath(pathId) ?? null) : record);
     }
     return records;
 };

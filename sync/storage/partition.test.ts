@@ -13,8 +13,15 @@ const stackedPaths = Array.from({ length: 3_000 }, () =>
     createTestPath({ id: world.generateId() }),
 );
 
+const buildSnapshot = (chunks: CellPaths[]) => ({
+    getChunks: () => chunks,
+    findChunk: (pathId: string) =>
+        chunks.find(({ paths }) => paths.some(({ id }) => id === pathId)),
+});
+
 const createChunks = async (paths: PathRecord[]) =>
-    (await partitionPaths(slicer, [], new Map(paths.map((path) => [path.id, path])))).newChunks;
+    (await partitionPaths(slicer, buildSnapshot([]), new Map(paths.map((path) => [path.id, path]))))
+        .newChunks;
 
 const getPathIds = (chunks: CellPaths[]) =>
     chunks.flatMap(({ paths }) => paths.map(({ id }) => id)).sort();
@@ -40,7 +47,11 @@ test('moving a path replaces only the chunks that it leaves and enters', async (
     const chunks = await createChunks(scatteredPaths);
     const { id } = chunks[chunks.length - 1].paths[0];
 
-    const result = await partitionPaths(slicer, chunks, new Map([[id, createTestPath({ id })]]));
+    const result = await partitionPaths(
+        slicer,
+        buildSnapshot(chunks),
+        new Map([[id, createTestPath({ id })]]),
+    );
 
     expect(result.newChunks).toHaveLength(2);
     expect(getPathIds([...result.keptChunks, ...result.newChunks])).toEqual(getPathIds(chunks));
@@ -50,7 +61,11 @@ test('deleting all paths of a chunk drops the chunk', async () => {
     const [firstChunk, ...otherChunks] = await createChunks(scatteredPaths);
     const changes = new Map(firstChunk.paths.map(({ id }) => [id, null]));
 
-    const result = await partitionPaths(slicer, [firstChunk, ...otherChunks], changes);
+    const result = await partitionPaths(
+        slicer,
+        buildSnapshot([firstChunk, ...otherChunks]),
+        changes,
+    );
 
     expect(result.newChunks).toEqual([]);
     expect(result.keptChunks).toHaveLength(otherChunks.length);

@@ -39,16 +39,17 @@ const countFittingPaths = (paths: readonly PathRecord[], startIndex: number): nu
 };
 
 /**
- * Applies `changes` to `chunks`. A chunk that they do not touch is in `keptChunks`, and all other
+ * Applies `changes` to `snapshot`. A chunk that they do not touch is in `keptChunks`, and all other
  * paths are in `newChunks`, each of which fits in one row.
  */
 export const partitionPaths = async <Chunk extends CellPaths>(
     slicer: TimeSlicer,
-    chunks: readonly Chunk[],
+    snapshot: { getChunks(): readonly Chunk[]; findChunk(pathId: string): Chunk | undefined },
     changes: ReadonlyMap<string, PathRecord | null>,
 ): Promise<{ keptChunks: Chunk[]; newChunks: CellPaths[] }> => {
     const keptChunks: Chunk[] = [];
     const newChunks: CellPaths[] = [];
+    const changedChunks = new Set<Chunk | undefined>();
 
     const visitQuadrants = async (
         square: Square,
@@ -73,18 +74,17 @@ export const partitionPaths = async <Chunk extends CellPaths>(
         squareChunks: readonly Chunk[],
         addedPaths: readonly PathRecord[],
     ): Promise<void> => {
-        await slicer.yieldIfDue();
-        const isSplit = squareChunks.some(({ cell }) => cell !== square.cell);
-        if (isSplit) return visitQuadrants(square, squareChunks, addedPaths);
-
-        const oldPaths = squareChunks.flatMap((chunk) => chunk.paths);
-        const keptPaths = oldPaths.filter((path) => !changes.has(path.id));
-        if (addedPaths.length === 0 && keptPaths.length === oldPaths.length) {
+        if (addedPaths.length === 0 && !squareChunks.some((chunk) => changedChunks.has(chunk))) {
             keptChunks.push(...squareChunks);
             return;
         }
+        const isSplit = squareChunks.some(({ cell }) => cell !== square.cell);
+        if (isSplit) return visitQuadrants(square, squareChunks, addedPaths);
 
-        const paths = keptPaths.concat(addedPaths);
+        await slicer.yieldIfDue();
+        const paths = squareChunks
+            .flatMap((chunk) => chunk.paths.filter((path) => !changes.has(path.id)))
+            .concat(addedPaths);
         if (countFittingPaths(paths, 0) < paths.length && square.cell.length < MAX_CELL_DEPTH) {
             return visitQuadrants(square, [], paths);
         }
@@ -96,9 +96,10 @@ export const partitionPaths = async <Chunk extends CellPaths>(
     };
 
     const addedPaths: PathRecord[] = [];
-    await slicer.visitItems(changes.values(), (path) => {
+    await slicer.visitItems(changes, ([pathId, path]) => {
+        changedChunks.add(snapshot.findChunk(pathId));
         if (path) addedPaths.push(path);
     });
-    await visitSquare(ROOT_SQUARE, chunks, addedPaths);
+    await visitSquare(ROOT_SQUARE, snapshot.getChunks(), addedPaths);
     return { keptChunks, newChunks };
 };

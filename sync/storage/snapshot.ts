@@ -4,6 +4,7 @@ import type { Bounds } from '@/engine/geometry/types';
 import type { ProgressListener, StoragePorts } from '@/sync/ports';
 import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
 import { getSnapshotKey } from '@/sync/storage/keys';
+import type { LoadedSnapshot } from '@/sync/storage/loadedSnapshot';
 import { type CellPaths, partitionPaths } from '@/sync/storage/partition';
 import { createPathCodec, type StoredPath } from '@/sync/storage/pathCodec';
 import { readRows, splitIntoBatches } from '@/sync/storage/rows';
@@ -62,7 +63,7 @@ export const readChunk = async (
 export const writeSnapshot = async (
     { clock, generateId }: StoragePorts,
     stored: StoredDrawing,
-    oldChunks: readonly Chunk[],
+    previous: LoadedSnapshot,
     changes: ReadonlyMap<string, PathRecord | null>,
     onProgress?: ProgressListener,
 ): Promise<Snapshot> => {
@@ -77,7 +78,7 @@ export const writeSnapshot = async (
         return rowId;
     };
 
-    const { keptChunks: chunks, newChunks } = await partitionPaths(slicer, oldChunks, changes);
+    const { keptChunks: chunks, newChunks } = await partitionPaths(slicer, previous, changes);
     for (const [index, cellPaths] of newChunks.entries()) {
         chunks.push(createChunk(await addSnapshotRow(cellPaths.paths.map(encodePath)), cellPaths));
         onProgress?.((index + 1) / newChunks.length);

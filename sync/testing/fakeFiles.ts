@@ -15,12 +15,15 @@ export const createFakeFiles = (): FakeFiles => {
         return text;
     };
 
+    const readBase64 = async (path: string) => Buffer.from(readText(path)).toString('base64');
+
     return {
         contents,
         readText,
         hasFile: async (path) => contents.has(path),
         writeText: async (path, text) => void contents.set(path, text),
-        readBase64: async (path) => Buffer.from(readText(path)).toString('base64'),
+        readBase64,
+        readImagePreview: async (path) => `data:image/png;base64,${await readBase64(path)}`,
         copyFile: async (sourcePath, targetPath) =>
             void contents.set(targetPath, readText(sourcePath)),
         removePath: async (path) =>
