@@ -57,8 +57,13 @@ def test_metadata_is_removed(image_format):
     assert b"private" not in normalize_image(BytesIO(content)).content
 
 
-def test_unreadable_exif_is_ignored():
-    assert normalize_content(encode_image(exif=b"Exif\x00\x00nonsense")).size == (40, 30)
+@pytest.mark.parametrize(
+    "exif",
+    [b"nonsense", bytes.fromhex("4d4d002a 00000008 0001 0112 0003 00000000 00000000 00000000")],
+    ids=["invalid header", "orientation without a value"],
+)
+def test_unreadable_exif_is_ignored(exif):
+    assert normalize_content(encode_image(exif=exif)).size == (40, 30)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])

@@ -26,7 +26,7 @@ def draw_koi_pond() -> Sketch:
     _draw_koi(sketch, 0.24, "#FFB02E", "#23262F")
     for center, radius in (((130, 190), 62), ((92, 300), 36), ((212, 96), 40), ((160, 440), 48)):
         _draw_lily_pad(sketch, random, center, radius)
-    for center, radius in (((660, 410), 68), ((712, 290), 34), ((566, 510), 38), ((636, 146), 46)):
+    for center, radius in (((660, 410), 68), ((712, 290), 34), ((536, 500), 38), ((636, 146), 46)):
         _draw_lily_pad(sketch, random, center, radius)
     _draw_lotus(sketch, (150, 170), 58)
     _draw_lotus(sketch, (644, 424), 68)

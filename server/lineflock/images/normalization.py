@@ -13,7 +13,15 @@ MAX_PIXEL_COUNT = 120_000_000
 MAX_EDGE_LENGTH = 4096
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF")
 # Pillow's and libheif's parsers report malformed data with any of these.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
+DECODING_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    IndexError,
+    RuntimeError,
+    struct.error,
+)
 
 register_heif_opener(thumbnails=False)
 # Pillow's own limit only warns until an image is twice as large; `decode_image` checks instead.
