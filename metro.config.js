@@ -8,6 +8,9 @@ transformer.babelTransformerPath = require.resolve('react-native-svg-transformer
 resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg');
 resolver.sourceExts = [...resolver.sourceExts, 'svg'];
 
+// The browser preview inlines the app config, which holds the port, into a cached module.
+config.cacheVersion += process.env.API_PORT ?? '';
+
 // Large or fast-changing directories that hold no app code.
 resolver.blockList = [
     ...resolver.blockList,

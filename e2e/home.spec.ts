@@ -13,10 +13,10 @@ import { drawLine, waitForCanvas } from '@/e2e/testing/canvasTouches';
 import { expect, test } from '@/e2e/testing/fixtures';
 import { getButton, getDrawingCard, getSheet, longPressUntil } from '@/e2e/testing/screens';
 
-/** Leaves "Drawing 1" on Home, with one stroke through the point (200, 400). */
+/** Leaves "Drawing 1" on Home, with one stroke through the centre of the screen. */
 const createOfflineSketch = async (page: Page) => {
     await openNewOfflineDrawing(page);
-    await drawLine(page, [100, 400], [300, 400]);
+    await drawLine(page, [195, 300], [195, 540]);
     await getButton(page, 'Back').tap();
 };
 
