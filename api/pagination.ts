@@ -1,9 +1,16 @@
+import type { InfiniteQueryObserverResult } from '@tanstack/react-query';
+
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 /** Spread into the options of an infinite query whose pages are `Page`s. */
 export const CURSOR_QUERY_OPTIONS = {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }: Page<unknown>): string | null => nextCursor,
+};
+
+/** For a list that has scrolled near its end. A failed page waits for the user to retry it. */
+export const fetchNextPageIfIdle = (query: InfiniteQueryObserverResult): void => {
+    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
 };
 
 export const getAllItems = async <Item>(

@@ -5,6 +5,7 @@ import { navigateToDrawing } from '@/util/navigation';
 import { cleanText } from '@/util/textLimits';
 import { spacing } from '@/util/theme';
 
+import { fetchNextPageIfIdle } from '@/api/pagination';
 import { useJoinDrawing } from '@/hooks/mutations/useJoinDrawing';
 import { useCommunityQuery } from '@/hooks/queries/useCommunityQuery';
 import { useAuth } from '@/hooks/useAuth';
@@ -59,10 +60,6 @@ const CommunityPage = (): ReactElement => {
         setIsRefreshing(false);
     };
 
-    const handleEndReached = (): void => {
-        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-    };
-
     return (
         <TabPage
             title={formatMessage('tabs.community')}
@@ -94,7 +91,7 @@ const CommunityPage = (): ReactElement => {
                     <NextPageButton label={formatMessage('nextPage.showMore')} query={query} />
                 ) : undefined
             }
-            onEndReached={handleEndReached}
+            onEndReached={() => fetchNextPageIfIdle(query)}
             isRefreshing={isRefreshing && query.isFetching}
             onRefresh={() => void handleRefresh()}
         >

@@ -77,7 +77,7 @@ const ChatComposer = ({
                     value={draft}
                     onChangeText={changeDraft}
                     containerStyle={styles.field}
-                    style={styles.input}
+                    style={draft === '' ? styles.emptyInput : styles.input}
                 />
                 <IconButton
                     icon={SendHorizontal}
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     composer: { gap: spacing.sm },
     controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     field: { flex: 1 },
+    emptyInput: { height: sizes.row },
     input: { maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.md },
     sendButton: {
         width: sizes.largeControl,

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
         borderColor: colors.danger,
         backgroundColor: colors.dangerBand,
     },
-    text: { flexShrink: 1 },
+    text: { maxWidth: '100%' },
     caption: { flexShrink: 1, marginLeft: 'auto' },
 });

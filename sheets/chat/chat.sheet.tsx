@@ -5,6 +5,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import ChatIllustration from '@/assets/art/chat.svg';
 import { spacing } from '@/util/theme';
 
+import { fetchNextPageIfIdle } from '@/api/pagination';
 import type { Schemas } from '@/api/types';
 import { useAutoScroll } from '@/hooks/chat/useAutoScroll';
 import { useChatOutbox } from '@/hooks/chat/useChatOutbox';
@@ -76,8 +77,7 @@ const ChatSheet = ({ session }: ChatSheetProps): ReactElement => {
 
     const handleStartReached = (): void => {
         // The list is also at its start when it mounts, before it has scrolled to the end.
-        if (!isAtEnd && query.hasNextPage && !query.isFetching && !query.isError)
-            void query.fetchNextPage();
+        if (!isAtEnd) fetchNextPageIfIdle(query);
     };
 
     const renderEmptyContent = (): ReactElement | undefined => {
