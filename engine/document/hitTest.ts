@@ -9,6 +9,7 @@ import {
     getBoundsExtent,
     getCircleBounds,
     getPointsBounds,
+    intersectsBounds,
 } from '@/engine/geometry/bounds';
 import { resamplePolyline } from '@/engine/geometry/polyline';
 import { getSplineDistance, isPointInFill } from '@/engine/geometry/proximity';
@@ -53,8 +54,10 @@ export const findPathAt = (
     const tolerance = HIT_TOLERANCE / zoom;
     let maxDistance = TOUCH_RADIUS / zoom;
     let nearestHit: PathHit | null = null;
-    const candidates = searchLayers(document, getCircleBounds(point, maxDistance), isIncluded);
+    let searchBounds = getCircleBounds(point, maxDistance);
+    const candidates = searchLayers(document, searchBounds, isIncluded);
     for (const path of document.sortPaths(candidates).reverse()) {
+        if (!intersectsBounds(path.bounds, searchBounds)) continue;
         const spline = getPathSpline(path);
         const halfWidth = path.kind === 'image' ? 0 : path.strokeWidth / 2;
         const distance =
@@ -65,6 +68,7 @@ export const findPathAt = (
         }
         if (distance < maxDistance) {
             maxDistance = distance;
+            searchBounds = getCircleBounds(point, distance);
             nearestHit = { path, part: 'stroke' };
         }
     }
