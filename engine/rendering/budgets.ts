@@ -24,14 +24,19 @@ const getSurfaceBudget = (generation: Generation): number =>
 const getNodeBudget = (generation: Generation): number =>
     getSurfaceBudget(generation) * NODES_PER_TILE;
 
+/** An unplanned tile reserves its share. */
+const getUsage = (tile: Tile): number =>
+    tile.plan ? Math.min(tile.plan.nodeCount, tile.nodeLimit) : NODES_PER_TILE;
+
+const countSpareNodes = (generation: Generation): number =>
+    generation.tiles.reduce((count, tile) => count - getUsage(tile), getNodeBudget(generation));
+
 /** Divides the spare nodes equally among the visible tiles that need more than their share. */
 export const getNodeLimit = (generation: Generation, tile: Tile): number => {
     const isBorrower = (other: Tile): boolean =>
         !other.plan || other.plan.exactNodeCount > other.plan.nodeCount;
     const borrowerCount = generation.visibleTiles.filter(isBorrower).length;
-    const getUsage = (other: Tile): number => other.plan?.nodeCount ?? NODES_PER_TILE;
-    const usedCount = generation.tiles.reduce((sum, other) => sum + getUsage(other), 0);
-    const spareCount = getNodeBudget(generation) - usedCount;
+    const spareCount = countSpareNodes(generation);
     const share = Math.min(spareCount, spareCount / Math.max(1, borrowerCount));
     return clampNumber(Math.floor(getUsage(tile) + share), NODES_PER_TILE, MAX_NODES_PER_TILE);
 };
@@ -41,11 +46,9 @@ export const getNodeLimit = (generation: Generation, tile: Tile): number => {
  * budget is exceeded, or else a visible one that lacks detail and can now have much more.
  */
 export const findTileToRebalance = (generation: Generation): Tile | undefined => {
-    if (countNodes(generation.tiles) > getNodeBudget(generation)) {
+    if (countSpareNodes(generation) < 0) {
         const farthestFirst = generation.visibleTiles.concat(generation.marginTiles).reverse();
-        return farthestFirst.find(
-            (tile) => Math.min(tile.nodeLimit, countNodes([tile])) > NODES_PER_TILE,
-        );
+        return farthestFirst.find((tile) => getUsage(tile) > NODES_PER_TILE);
     }
     return generation.visibleTiles.find((tile) => {
         if (!tile.plan || tile.plan.exactNodeCount <= tile.nodeLimit) return false;

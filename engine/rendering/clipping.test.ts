@@ -17,8 +17,8 @@ const arbitrarySpline = fc.integer().map((seed) => {
 
 const containsInnerPoint = (contour: Spline) => isPointInFill(contour, INNER_POINT, 0.01);
 
-test('a clipped stroke still passes through its points inside the bounds', () => {
-    fc.assert(
+test('a clipped stroke still passes through its points inside the bounds', async () => {
+    await fc.assert(
         fc.property(arbitrarySpline, (values) => {
             const spline = values.toSpliced(12, 2, INNER_POINT.x, INNER_POINT.y);
             const probe = { x: INNER_POINT.x + 20, y: INNER_POINT.y + 20 };
@@ -36,8 +36,8 @@ test('a stroke that misses the bounds has no runs', () => {
     expect(clipStroke([200, 0, 300, 50, 300, 100, 200, 160], CLIP_BOUNDS)).toEqual([]);
 });
 
-test('a clipped fill covers the same points inside the bounds', () => {
-    fc.assert(
+test('a clipped fill covers the same points inside the bounds', async () => {
+    await fc.assert(
         fc.property(arbitrarySpline, (values) => {
             const contour = [...values.slice(0, -2), values[0], values[1]];
 

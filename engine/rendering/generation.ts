@@ -8,7 +8,7 @@ import {
 import { invertTransform, multiplyTransforms } from '@/engine/geometry/transform';
 import type { Bounds } from '@/engine/geometry/types';
 import { getDistance } from '@/engine/geometry/vectors';
-import { createItemCache, type ItemCache } from '@/engine/rendering/regionPlanner';
+import type { OutlineCache } from '@/engine/rendering/regionPlanner';
 import {
     countTiles,
     getMaxTileCount,
@@ -35,7 +35,7 @@ export type Tile = {
     readonly bounds: Bounds;
     /** Intersects the bounds of every path that the tile can show. */
     readonly canvasBounds: Bounds;
-    readonly cache: ItemCache;
+    readonly cache: OutlineCache;
     plan: RegionPlan | null;
     /** The node limit that `plan` was made for. */
     nodeLimit: number;
@@ -75,7 +75,7 @@ const createTiles = (layout: Layout, previousTiles: readonly Tile[]): Tile[] => 
                     key,
                     bounds,
                     canvasBounds: transformBounds(toCanvas, expandBounds(bounds, SEARCH_MARGIN)),
-                    cache: createItemCache(),
+                    cache: new WeakMap(),
                     plan: null,
                     nodeLimit: 0,
                     oldestEditVersion: Infinity,

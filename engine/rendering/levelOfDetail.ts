@@ -23,7 +23,11 @@ const MIN_DOT_SPACING = 1;
 /** Exceeds the `z` range of a layer, so that paint ranks order layers first. */
 const LAYER_RANK_STRIDE = 2 ** 32;
 
-export type DetailSelection = Readonly<{ outlines: PathRecord[]; dots: PathRecord[] }>;
+export type DetailSelection = Readonly<{
+    outlines: PathRecord[];
+    dots: PathRecord[];
+    dotSpacing: number;
+}>;
 
 type PathMeasure = (path: PathRecord) => number;
 
@@ -47,10 +51,7 @@ function* thinDots(dots: PathRecord[], getRank: PathMeasure, cellSize: number): 
         const occupant = dotsByCell.get(cell);
         if (!occupant || getRank(dot) > getRank(occupant)) dotsByCell.set(cell, dot);
     });
-    const keptDots = Array.from(dotsByCell.values());
-    return keptDots.length > MAX_DOT_COUNT
-        ? yield* thinDots(keptDots, getRank, cellSize * Math.SQRT2)
-        : keptDots;
+    return Array.from(dotsByCell.values());
 }
 
 /** Chooses which of `paths` are drawn at `zoom`, and how. The result has a bounded size. */
@@ -80,5 +81,12 @@ export function* selectDetail(
     yield* visitInSteps(candidates, (path) => {
         if (outlines.length < MAX_OUTLINE_COUNT && getRank(path) >= rankCutoff) outlines.push(path);
     });
-    return { outlines, dots: yield* thinDots(dots, getRank, MIN_DOT_SPACING / zoom) };
+
+    let dotSpacing = MIN_DOT_SPACING;
+    let keptDots = yield* thinDots(dots, getRank, dotSpacing / zoom);
+    while (keptDots.length > MAX_DOT_COUNT) {
+        dotSpacing *= Math.SQRT2;
+        keptDots = yield* thinDots(keptDots, getRank, dotSpacing / zoom);
+    }
+    return { outlines, dots: keptDots, dotSpacing };
 }

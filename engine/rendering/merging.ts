@@ -16,20 +16,25 @@ type Group = { paint: Paint; parts: string[] };
 
 type PaintGroup = Group & { rgb: RgbColor; firstIndex: number; indexSum: number };
 
+const isStroke = (paint: Paint): boolean => paint.strokeWidth !== null;
+
 const joinGroup = ({ paint, parts }: Group): Shape => ({ paint, data: parts.join('') });
 
 /**
  * Appends each item to the latest group of its paint, unless that moves it beneath an item that
- * it overlaps. Members of one group can overlap only when `canOverlap` accepts their paint.
+ * it overlaps. Opaque strokes can overlap within a group, and translucent ones until it has
+ * `translucentGroupSize` members. Fills never can, because opposite windings would cancel.
  */
 function* mergeInOrder(
     items: readonly ShapeItem[],
     size: Size,
-    canOverlap: (paint: Paint) => boolean,
+    translucentGroupSize: number,
 ): Job<Shape[]> {
     const groups: Group[] = [];
     const latestIndexes = new Map<string, number>();
     const topIndexes = new Int32Array(GRID_SIZE * GRID_SIZE).fill(-1);
+    const canOverlap = ({ paint, parts }: Group): boolean =>
+        isStroke(paint) && (paint.opacity === 1 || parts.length < translucentGroupSize);
     const getCell = (coordinate: number, length: number): number =>
         clampNumber((coordinate / length) * GRID_SIZE, 0, GRID_SIZE - 1) | 0;
 
@@ -47,7 +52,11 @@ function* mergeInOrder(
         }
 
         let index = latestIndexes.get(paint.key);
-        if (index === undefined || index < topIndex || (index === topIndex && !canOverlap(paint))) {
+        if (
+            index === undefined ||
+            index < topIndex ||
+            (index === topIndex && !canOverlap(groups[index]))
+        ) {
             index = groups.push({ paint, parts: [] }) - 1;
             latestIndexes.set(paint.key, index);
         }
@@ -59,12 +68,9 @@ function* mergeInOrder(
     return groups.map(joinGroup);
 }
 
-/** Overlapping fills never merge, because opposite windings would cancel. */
-const isStroke = (paint: Paint): boolean => paint.strokeWidth !== null;
-
 /** Merges `items`, which are in paint order, without changing the picture. */
 export const mergeExactly = (items: readonly ShapeItem[], size: Size): Job<Shape[]> =>
-    mergeInOrder(items, size, (paint) => isStroke(paint) && paint.opacity === 1);
+    mergeInOrder(items, size, 1);
 
 const getPaintDistance = (first: PaintGroup, second: PaintGroup): number => {
     if (isStroke(first.paint) !== isStroke(second.paint)) return Infinity;
@@ -143,7 +149,7 @@ function* mergeByNearestPaint(items: readonly ShapeItem[], maxShapeCount: number
 const MIN_SHAPE_LIMIT = 2;
 
 /**
- * Merges all of `items` into at most `maxShapeCount` shapes. Translucent strokes of one paint first
+ * Merges all of `items` into at most `maxShapeCount` shapes. First, runs of translucent strokes
  * stop darkening each other. When that is not enough, paint order and exact paints are given up.
  */
 export function* mergeToLimit(
@@ -151,7 +157,13 @@ export function* mergeToLimit(
     size: Size,
     maxShapeCount: number,
 ): Job<Shape[]> {
-    const shapes = yield* mergeInOrder(items, size, isStroke);
-    if (shapes.length <= maxShapeCount) return shapes;
-    return yield* mergeByNearestPaint(items, Math.max(MIN_SHAPE_LIMIT, maxShapeCount));
+    const fewestShapes = yield* mergeInOrder(items, size, Infinity);
+    if (fewestShapes.length > maxShapeCount) {
+        return yield* mergeByNearestPaint(items, Math.max(MIN_SHAPE_LIMIT, maxShapeCount));
+    }
+    for (let groupSize = 2; groupSize < items.length; groupSize *= 2) {
+        const shapes = yield* mergeInOrder(items, size, groupSize);
+        if (shapes.length <= maxShapeCount) return shapes;
+    }
+    return fewestShapes;
 }

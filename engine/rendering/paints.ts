@@ -5,7 +5,8 @@ import type { Paint, Region } from '@/engine/rendering/types';
 
 const MAX_SURFACE_STROKE_WIDTH = 4096;
 
-const MIN_DOT_DIAMETER = 0.75;
+/** A dot grows with the spacing of the dots, so that thinning keeps the density of the ink. */
+const MIN_DOT_FRACTION = 0.75;
 
 export type StrokeStyle = Pick<PathRecord, 'strokeColor' | 'strokeWidth' | 'opacity'>;
 
@@ -31,13 +32,18 @@ export const createStrokePaint = (style: StrokeStyle, region: Region): Paint => 
 const quantizeColor = (color: string): string => `#${color[1]}${color[3]}${color[5]}`;
 
 /** `extent` is the longer side of the path's bounds, in surface points. */
-export const createDotPaint = (path: PathRecord, extent: number, region: Region): Paint => {
+export const createDotPaint = (
+    path: PathRecord,
+    extent: number,
+    spacing: number,
+    region: Region,
+): Paint => {
     const color =
         path.kind === 'image' ? IMAGE_PLACEHOLDER_COLOR : (path.fillColor ?? path.strokeColor);
     const diameter = clampNumber(path.strokeWidth * region.zoom, extent / 3, extent);
     return createPaint(
         quantizeColor(color),
         Math.ceil(path.opacity * 4) / 4,
-        Math.max(MIN_DOT_DIAMETER, Math.round(diameter * 2) / 2),
+        Math.max(roundNumber(MIN_DOT_FRACTION * spacing, 2), Math.round(diameter * 2) / 2),
     );
 };

@@ -19,6 +19,9 @@ const MAX_PIXELS_PER_PREVIEW = MAX_PIXELS_PER_FRAME / 2;
 /** A smaller preview, in points, is hidden beneath its user's cursor. */
 const MIN_PREVIEW_EXTENT = 12;
 
+/** A preview is planned within one frame, so it shows at most this many of the latest points. */
+const MAX_PREVIEW_POINT_COUNT = 1500;
+
 /** The stroke that another user is drawing, with `points` in canvas coordinates. */
 export type RemoteStroke = StrokeStyle & Readonly<{ pathId: string; points: Polyline }>;
 
@@ -52,7 +55,8 @@ export const createPreviewRenderer = (options: PreviewRendererOptions): PreviewR
 
     const planSprite = (stroke: RemoteStroke, layout: Layout): Sprite | null => {
         if (!sprites.has(stroke.pathId) && sprites.size >= MAX_PREVIEW_COUNT) return null;
-        const sprite = createPolylineSprite(stroke.points, stroke, layout, MAX_PIXELS_PER_PREVIEW);
+        const points = stroke.points.slice(-2 * MAX_PREVIEW_POINT_COUNT);
+        const sprite = createPolylineSprite(points, stroke, layout, MAX_PIXELS_PER_PREVIEW);
         const extent = sprite ? Math.max(sprite.size.width, sprite.size.height) : 0;
         return extent >= MIN_PREVIEW_EXTENT ? sprite : null;
     };

@@ -4,7 +4,7 @@ import { createDocument } from '@/engine/document/document';
 import type { PathRecord } from '@/engine/document/types';
 import { packAnchors } from '@/engine/geometry/packing';
 import { MAX_DOT_COUNT, MAX_OUTLINE_COUNT } from '@/engine/rendering/levelOfDetail';
-import { createItemCache, planRegion } from '@/engine/rendering/regionPlanner';
+import { MAX_DATA_LENGTH, planRegion } from '@/engine/rendering/regionPlanner';
 import { MAX_SURFACES_PER_REGION } from '@/engine/rendering/stacking';
 import { createStrokeGrid } from '@/engine/rendering/testing/testRenderer';
 import {
@@ -22,7 +22,7 @@ const planPaths = (paths: PathRecord[], { zoom = 1, origin = 0, maxNodeCount = 2
     const projection = [zoom, 0, 0, zoom, -origin * zoom, -origin * zoom] as const;
     const region = { projection, zoom, size: { width: 320, height: 320 }, pixelRatio: 3 };
     const document = createDocument(TEST_LAYERS);
-    const job = planRegion({ document, paths, region, maxNodeCount, cache: createItemCache() });
+    const job = planRegion({ document, paths, region, maxNodeCount, cache: new WeakMap() });
     let step = job.next();
     while (!step.done) step = job.next();
 
@@ -101,6 +101,12 @@ describe('merging', () => {
         expect({ nodeCount, subpathCount }).toEqual({ nodeCount: 20, subpathCount: paths.length });
     });
 
+    test('keeps as much build-up of translucent strokes as the node limit allows', () => {
+        const paths = Array.from({ length: 40 }, (_, z) => createLine(z, 100, { opacity: 0.1 }));
+
+        expect(planPaths(paths, { maxNodeCount: 30 }).shapes).toHaveLength(20);
+    });
+
     test('keeps a rare but distinct colour within the node limit', () => {
         const reds = createStrokeGrid(9, 4, (index) => ({ strokeColor: `#FF00${10 + index}` }));
 
@@ -144,6 +150,18 @@ describe('level of detail', () => {
 
         expect(subpathCount).toBeLessThanOrEqual(MAX_DOT_COUNT);
         expect(subpathCount).toBeGreaterThan(MAX_DOT_COUNT / 3);
+    });
+
+    test('limits the path data of very long paths', () => {
+        const zigzag = Array.from(
+            { length: 2000 },
+            (_, index) => [index / 7, (index % 2) * 300] as const,
+        );
+        const path = createTestPath({}, zigzag);
+
+        const { shapes } = planPaths(Array.from({ length: 100 }, (_, z) => ({ ...path, z })));
+
+        expect(shapes[0].data.length).toBeLessThan(1.1 * MAX_DATA_LENGTH);
     });
 
     test('keeps the topmost of too many large paths', () => {
@@ -196,7 +214,7 @@ describe('images', () => {
     });
 });
 
-test('path data is well formed and small for any curve at the highest zoom', () => {
+test('path data is well formed and small for any curve at the highest zoom', async () => {
     const coordinate = fc.oneof(fc.integer({ min: 0, max: 100_000 }), fc.constant(50_001));
     const offset = fc.oneof(fc.integer({ min: -1e5, max: 1e5 }), fc.double());
     const anchor = fc.record({
@@ -209,7 +227,7 @@ test('path data is well formed and small for any curve at the highest zoom', () 
     });
     const anchors = fc.array(anchor, { minLength: 1, maxLength: 5 }).map(packAnchors);
 
-    fc.assert(
+    await fc.assert(
         fc.property(fc.record({ anchors, closed: fc.boolean() }), (geometry) => {
             const path = createTestPath({ ...geometry, fillColor: BLUE });
             planPaths([path], { zoom: 32, origin: 50_000 }).shapes.forEach(({ data }) => {

@@ -1,6 +1,6 @@
 import type { PathRecord, ReadonlyDocument } from '@/engine/document/types';
 import { transformBounds } from '@/engine/geometry/bounds';
-import { selectDetail } from '@/engine/rendering/levelOfDetail';
+import { selectDetail, type DetailSelection } from '@/engine/rendering/levelOfDetail';
 import { mergeExactly, mergeToLimit } from '@/engine/rendering/merging';
 import { createDotItem, createOutlineItems, getPathExtent } from '@/engine/rendering/shapeItems';
 import { splitAtImages, type ItemRun } from '@/engine/rendering/stacking';
@@ -18,16 +18,17 @@ const NODES_PER_SURFACE = 2;
 
 const NODES_PER_IMAGE = 4;
 
+/** Images leave room for one surface with a fill and a stroke. */
+const RESERVED_NODE_COUNT = NODES_PER_SURFACE + 2;
+
 /** A smaller image, in points, is drawn as a plain fill and its file is not decoded. */
 const MIN_IMAGE_EXTENT = 8;
 
-/** The items of each path in one region. They stay valid while its record does. */
-export type ItemCache = Readonly<{
-    outlines: WeakMap<PathRecord, ShapeItem[]>;
-    dots: WeakMap<PathRecord, ShapeItem[]>;
-}>;
+/** A phone parses path data on its UI thread. Outlines beneath this many characters are omitted. */
+export const MAX_DATA_LENGTH = 500_000;
 
-export const createItemCache = (): ItemCache => ({ outlines: new WeakMap(), dots: new WeakMap() });
+/** The outline of each path in one region. It stays valid while its record does. */
+export type OutlineCache = WeakMap<PathRecord, ShapeItem[]>;
 
 export type PlanRequest = Readonly<{
     document: ReadonlyDocument;
@@ -35,7 +36,7 @@ export type PlanRequest = Readonly<{
     paths: PathRecord[];
     region: Region;
     maxNodeCount: number;
-    cache: ItemCache;
+    cache: OutlineCache;
 }>;
 
 /** Returns the images that are large enough for a view of their own, largest first. */
@@ -47,28 +48,30 @@ const selectImages = (outlines: PathRecord[], request: PlanRequest): PathRecord[
 };
 
 function* createItems(
-    sortedPaths: PathRecord[],
-    dots: ReadonlySet<PathRecord>,
-    images: ReadonlySet<PathRecord>,
-    { region, cache }: PlanRequest,
+    { outlines, dots, dotSpacing }: DetailSelection,
+    images: readonly PathRecord[],
+    { document, region, cache }: PlanRequest,
 ): Job<(ShapeItem | ImageItem)[]> {
-    const items: (ShapeItem | ImageItem)[] = [];
-    for (const path of sortedPaths) {
-        if (images.has(path)) {
+    const sortedPaths = document.sortPaths(outlines.concat(dots));
+    const dotSet = new Set(dots);
+    yield;
+
+    const items: (ShapeItem[] | ShapeItem | ImageItem)[] = [];
+    let dataLength = 0;
+    for (const path of sortedPaths.reverse()) {
+        if (images.includes(path)) {
             items.push({ image: path, bounds: transformBounds(region.projection, path.bounds) });
-            continue;
+        } else if (dotSet.has(path)) {
+            items.push(createDotItem(path, dotSpacing, region));
+        } else if (dataLength < MAX_DATA_LENGTH) {
+            const outline = cache.get(path) ?? createOutlineItems(path, region);
+            cache.set(path, outline);
+            dataLength += outline.reduce((sum, item) => sum + item.data.length, 0);
+            items.push(outline);
         }
-        const isDot = dots.has(path);
-        const itemsByPath = isDot ? cache.dots : cache.outlines;
-        let pathItems = itemsByPath.get(path);
-        if (!pathItems) {
-            pathItems = isDot ? [createDotItem(path, region)] : createOutlineItems(path, region);
-            itemsByPath.set(path, pathItems);
-            yield;
-        }
-        items.push(...pathItems);
+        yield;
     }
-    return items;
+    return items.reverse().flat();
 }
 
 const countShapes = (surfaces: readonly Surface[]): number =>
@@ -95,14 +98,12 @@ function* reduceSurfaces(
 /** Turns the paths of a tile or a sprite into stacked surfaces of merged shapes. */
 export function* planRegion(request: PlanRequest): Job<RegionPlan> {
     const { document, paths, region, maxNodeCount } = request;
-    const { outlines, dots } = yield* selectDetail(paths, document.getLayers(), region.zoom);
-    const largeImages = selectImages(outlines, request);
-    // Images take at most half of the nodes.
-    const images = largeImages.slice(0, Math.floor(maxNodeCount / 2 / NODES_PER_IMAGE));
-    const sortedPaths = document.sortPaths(outlines.concat(dots));
-    yield;
+    const detail = yield* selectDetail(paths, document.getLayers(), region.zoom);
+    const largeImages = selectImages(detail.outlines, request);
+    const maxImageCount = Math.floor((maxNodeCount - RESERVED_NODE_COUNT) / NODES_PER_IMAGE);
+    const images = largeImages.slice(0, maxImageCount);
 
-    const items = yield* createItems(sortedPaths, new Set(dots), new Set(images), request);
+    const items = yield* createItems(detail, images, request);
     const runs = yield* splitAtImages(items);
     const exactSurfaces: Surface[] = [];
     for (const run of runs) {
@@ -112,13 +113,12 @@ export function* planRegion(request: PlanRequest): Job<RegionPlan> {
 
     const viewCount = runs.length * NODES_PER_SURFACE + images.length * NODES_PER_IMAGE;
     const surfaces = yield* reduceSurfaces(runs, exactSurfaces, maxNodeCount - viewCount, region);
-    const exactNodeCount = viewCount + countShapes(exactSurfaces);
-    const hasAllImages = images.length === largeImages.length;
+    const omittedImageCount = largeImages.length - images.length;
     return {
         surfaces,
         images,
         nodeCount: viewCount + countShapes(surfaces),
         exactNodeCount:
-            exactNodeCount + (hasAllImages ? 0 : 2 * largeImages.length * NODES_PER_IMAGE),
+            viewCount + countShapes(exactSurfaces) + omittedImageCount * NODES_PER_IMAGE,
     };
 }

@@ -6,6 +6,7 @@ import {
     startTestRenderer,
 } from '@/engine/rendering/testing/testRenderer';
 import { TILE_MARGIN } from '@/engine/rendering/tileGrid';
+import { SLICE_DURATION_MS } from '@/engine/rendering/timeSlicing';
 import { createTestImage, createTestPath } from '@/engine/testing/paths';
 
 const GRID = createStrokeGrid(30, 80);
@@ -53,7 +54,7 @@ describe('opening', () => {
         let frameCount = 0;
         for (; getCurrentSurfaces().length === 0; frameCount++) runFrame();
 
-        expect(frameCount).toBeGreaterThan(paths.length / 8);
+        expect(frameCount).toBeGreaterThan(paths.length / SLICE_DURATION_MS);
     });
 });
 

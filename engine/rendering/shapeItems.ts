@@ -92,11 +92,11 @@ export const createOutlineItems = (path: PathRecord, region: Region): ShapeItem[
 export const getPathExtent = ({ bounds }: PathRecord, zoom: number): number =>
     getBoundsExtent(bounds) * zoom;
 
-export const createDotItem = (path: PathRecord, region: Region): ShapeItem => {
+export const createDotItem = (path: PathRecord, spacing: number, region: Region): ShapeItem => {
     const center = transformPoint(region.projection, getBoundsCenter(path.bounds));
     const extent = getPathExtent(path, region.zoom);
     return {
-        paint: createDotPaint(path, extent, region),
+        paint: createDotPaint(path, extent, spacing, region),
         data: formatPolylineData([center.x, center.y], COORDINATE_DECIMALS),
         bounds: getCircleBounds(center, extent / 2),
     };

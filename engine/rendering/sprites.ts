@@ -4,7 +4,7 @@ import { expandBounds, getPolylineBounds, transformBounds } from '@/engine/geome
 import { invertTransform, multiplyTransforms, transformPoint } from '@/engine/geometry/transform';
 import type { Bounds, Point, Polyline, Spline, Transform } from '@/engine/geometry/types';
 import { createStrokePaint, type StrokeStyle } from '@/engine/rendering/paints';
-import { createItemCache, planRegion } from '@/engine/rendering/regionPlanner';
+import { planRegion } from '@/engine/rendering/regionPlanner';
 import { createOutlineItems, createStrokeItems } from '@/engine/rendering/shapeItems';
 import type { Job, Layout, Region, Shape } from '@/engine/rendering/types';
 import type { Size } from '@/engine/viewport/camera';
@@ -122,7 +122,7 @@ export function* planSelectionSprite(
         paths,
         region: getFrameRegion(frame),
         maxNodeCount: MAX_SELECTION_NODE_COUNT,
-        cache: createItemCache(),
+        cache: new WeakMap(),
     });
     return { ...frame, shapes: surfaces.flatMap((surface) => surface.shapes) };
 }

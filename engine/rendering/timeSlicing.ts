@@ -1,7 +1,7 @@
 import type { FrameScheduler, Job } from '@/engine/rendering/types';
 
-/** Half of a frame, which leaves the other half for React and the tools. */
-export const SLICE_DURATION_MS = 8;
+/** Leaves the rest of a frame for React and the tools. */
+export const SLICE_DURATION_MS = 10;
 
 const ITEMS_PER_STEP = 256;
 

@@ -30,9 +30,9 @@ test('a positive rotation turns the canvas clockwise', () => {
     expect(projectPoint(viewport, { x: 10, y: 0 })).toEqual({ x: 195, y: 442 });
 });
 
-test('unprojecting inverts projecting', () => {
+test('unprojecting inverts projecting', async () => {
     const point = { x: 12, y: 800 };
-    fc.assert(
+    await fc.assert(
         fc.property(arbitraryCamera, (camera) => {
             const viewport = createViewport(camera);
             const result = projectPoint(viewport, unprojectPoint(viewport, point));

@@ -14,10 +14,10 @@ import {
 import { arbitraryCamera, createViewport, PHONE_SIZE } from '@/engine/viewport/testing/viewports';
 
 describe('fitCamera', () => {
-    test('shows all content between the bars at every rotation', () => {
+    test('shows all content between the bars at every rotation', async () => {
         const insets = { top: 100, right: 0, bottom: 200, left: 0 };
         const bounds = { minX: 40_000, minY: 50_000, maxX: 43_000, maxY: 58_000 };
-        fc.assert(
+        await fc.assert(
             fc.property(arbitraryCamera, (camera) => {
                 const viewport = createViewport(fitCamera(createViewport(camera), bounds, insets));
                 const content = transformBounds(getProjection(viewport), bounds);

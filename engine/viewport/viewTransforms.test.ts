@@ -39,9 +39,9 @@ test('the cover of a distant side keeps a small offset', () => {
     expect(operation).toEqual({ translateX: 1500 });
 });
 
-test('two nested views reproduce any transform, skewed and mirrored ones included', () => {
+test('two nested views reproduce any transform, skewed and mirrored ones included', async () => {
     const value = fc.integer({ min: -50, max: 50 });
-    fc.assert(
+    await fc.assert(
         fc.property(fc.tuple(value, value, value, value, value, value), (transform) => {
             const { outer, inner } = decomposeTransform(transform);
             expect(getViewMatrix([...outer, ...inner])).toEqual(

@@ -1,6 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, {
+    useAnimatedProps,
+    useAnimatedStyle,
+    useDerivedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import type { Bounds } from '@/engine/geometry/types';
@@ -29,32 +33,39 @@ const LiveStrokeCell = ({
     color,
 }: LiveStrokeCellProps): ReactElement => {
     const hairlineWidth = 1 / PixelRatio.get();
-    const strokeProps = useAnimatedProps(() => {
-        const strokes = finishedStrokes
+    const { minX: left, minY: top } = bounds;
+    const width = bounds.maxX - left;
+    const height = bounds.maxY - top;
+
+    const strokes = useDerivedValue(() =>
+        finishedStrokes
             .get()
             .concat((isSnapped.get() ? null : activeStroke.get()) ?? [])
-            .filter((stroke) => stroke.id > releasedStrokeId && stroke.cellData[index]);
-        return {
-            d: strokes.map((stroke) => stroke.cellData[index]).join(''),
-            strokeWidth: Math.max(hairlineWidth, strokes[0]?.width ?? 0),
-            strokeOpacity: strokes[0]?.opacity ?? 1,
-        };
-    });
+            .filter((stroke) => stroke.id > releasedStrokeId && stroke.cellData[index]),
+    );
+    const strokeProps = useAnimatedProps(() => ({
+        d: strokes
+            .get()
+            .map((stroke) => stroke.cellData[index])
+            .join(''),
+        strokeWidth: Math.max(hairlineWidth, strokes.get()[0]?.width ?? 0),
+        strokeOpacity: strokes.get()[0]?.opacity ?? 1,
+    }));
+    // A surface without a height has no bitmap, so an empty cell costs nothing.
+    const heightStyle = useAnimatedStyle(() => ({ height: strokes.get().length > 0 ? height : 0 }));
 
     return (
-        <Svg
-            width={bounds.maxX - bounds.minX}
-            height={bounds.maxY - bounds.minY}
-            style={{ position: 'absolute', left: bounds.minX, top: bounds.minY }}
-        >
-            <AnimatedPath
-                animatedProps={strokeProps}
-                fill="none"
-                stroke={color}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-            />
-        </Svg>
+        <Animated.View style={[{ position: 'absolute', left, top, width }, heightStyle]}>
+            <Svg width={width} height="100%">
+                <AnimatedPath
+                    animatedProps={strokeProps}
+                    fill="none"
+                    stroke={color}
+                    strokeLinecap="round"
+                    strokeLinejoin="round"
+                />
+            </Svg>
+        </Animated.View>
     );
 };
 
