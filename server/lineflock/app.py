@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from datetime import timedelta
 from pathlib import Path
 
-from flask_compress import Compress
 from flask_mail import Mail
 from flask_migrate import Migrate
 
@@ -17,6 +16,7 @@ from lineflock.billing.verifier import ReceiptVerifier
 from lineflock.chat import events as chat_events
 from lineflock.chat import routes as chat_routes
 from lineflock.community import routes as community_routes
+from lineflock.compression import init_compression
 from lineflock.database import ENGINE_OPTIONS, db
 from lineflock.deletion.tasks import purge_deleted_drawings
 from lineflock.drawings import events as drawing_events
@@ -97,7 +97,7 @@ def create_app(
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Mail(app)
-    Compress(app)
+    init_compression(app)
     init_rate_limits(app)
     init_celery(app, PERIODIC_TASKS)
     init_realtime(app, EVENT_BLUEPRINTS)

@@ -20,7 +20,15 @@ ENGINE_OPTIONS = {
     "pool_timeout": 10,
     # Exception messages reach the log, and parameters hold email addresses and join codes.
     "hide_parameters": True,
-    "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 15_000},
+    "connect_args": {
+        "connect_timeout": 5,
+        "keepalives_idle": 10,
+        "keepalives_interval": 2,
+        "tcp_user_timeout": 15_000,
+        # PostgreSQL releases the row locks of a host that vanished, and no wait for a lock holds a
+        # pooled connection indefinitely.
+        "options": "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=2 -c lock_timeout=20s",
+    },
 }
 
 

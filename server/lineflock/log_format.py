@@ -37,6 +37,7 @@ LOGGING_CONFIG: dict[str, Any] = {
     },
     "root": {"level": "INFO", "handlers": ["json"]},
     "loggers": {
+        "alembic.runtime.plugins": {"level": "WARNING"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
         # `request_log` replaces the access log, which would record query strings.
         "gunicorn.access": {"level": "WARNING"},

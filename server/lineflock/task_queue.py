@@ -20,9 +20,9 @@ def init_celery(app: Flask, periodic_tasks: Mapping[str, timedelta]) -> None:
     celery.conf.update(
         task_ignore_result=True,
         task_acks_late=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         # A sign-in mail must not wait behind a long task that a worker process has reserved.
         worker_prefetch_multiplier=1,
-        worker_hijack_root_logger=False,
         beat_schedule={
             # Runs that a stopped worker missed expire instead of accumulating.
             name: {

@@ -79,8 +79,10 @@ def test_first_page_has_the_time_of_the_last_operation(owner, paths_url, operati
     assert owner.get(paths_url).json["serverTime"] == expected_time
 
 
-@pytest.mark.usefixtures("adds")
-def test_paths_are_gzipped(owner, paths_url):
+@pytest.mark.parametrize("path_count", [5, 200], ids=["inline", "in a thread"])
+def test_paths_are_gzipped(owner, drawing, paths_url, path_count):
+    owner.connect().call("op", [build_add(drawing) for _ in range(path_count)])
+
     response = owner.get(paths_url, headers={"Accept-Encoding": "gzip"})
 
     assert gzip.decompress(response.data) == owner.get(paths_url).data

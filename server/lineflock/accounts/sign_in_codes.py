@@ -3,6 +3,7 @@
 import hmac
 import secrets
 from datetime import timedelta
+from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
 
@@ -38,8 +39,8 @@ def issue_code(email: str, client_address: str) -> None:
         .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
     )
     # Celery logs `argsrepr` in place of the arguments.
-    mail_task = send_sign_in_code.s(email, code).set(argsrepr="(redacted)", expires=expires_at)
-    call_after_commit(mail_task.apply_async)
+    task_options: dict[str, Any] = {"argsrepr": "(redacted)", "expires": expires_at}
+    call_after_commit(send_sign_in_code.apply_async, (email, code), **task_options)
 
 
 def redeem_code(email: str, code: str) -> None:

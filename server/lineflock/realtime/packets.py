@@ -1,7 +1,5 @@
 """The Socket.IO packet serializer."""
 
-from typing import Any
-
 import orjson
 from pydantic import BaseModel
 from socketio import packet
@@ -31,35 +29,44 @@ class JsonCodec:
     loads = staticmethod(parse_json)
 
 
-def is_client_event(data: object) -> bool:
-    """python-socketio would pass a client's event named "connect" to the lifecycle handler."""
-    match data:
-        case [str(event_name), *_]:
+def create_malformed_packet_error(reason: object) -> ApiError:
+    return ApiError(400, "malformed_packet", f"The packet is malformed: {reason}")
+
+
+def is_client_packet(packet_type: int, data: object) -> bool:
+    match packet_type, data:
+        case packet.EVENT, [str(event_name), *_]:
+            # python-socketio would pass an event named "connect" to the lifecycle handler.
             return event_name not in LIFECYCLE_EVENTS
         case _:
-            return False
+            return packet_type in (packet.CONNECT, packet.DISCONNECT)
 
 
 class JsonPacket(packet.Packet):  # type: ignore[misc]
-    """Decodes an unusable event as `INVALID_PACKET_EVENT`, so that it is still acknowledged."""
+    """Decodes an unusable packet as an event, so that it is throttled and acknowledged."""
 
     json = JsonCodec
     uses_binary_events = False
     allow_binary_packets = False
-    data: Any
+    packet_type: int
+    data: object
 
-    def decode(self, encoded_packet: str) -> None:
+    def decode(self, encoded_packet: object) -> None:
+        try:
+            self._decode_client_packet(encoded_packet)
+        except ApiError as error:
+            self.packet_type = packet.EVENT
+            self.data = [INVALID_PACKET_EVENT, error.to_response()]
+
+    def _decode_client_packet(self, encoded_packet: object) -> None:
+        if not isinstance(encoded_packet, str):
+            raise create_malformed_packet_error("it is not text")
         try:
             super().decode(encoded_packet)
         except ValueError as error:
-            self._reject(ApiError(400, "malformed_packet", f"The packet is malformed: {error}"))
-            return
+            raise create_malformed_packet_error(error) from error
         if len(encoded_packet) > MAX_PAYLOAD_BYTES + MAX_HEADER_BYTES:
             message = f"The limit on an event's payload is {MAX_PAYLOAD_BYTES // 1024} KB."
-            self._reject(ApiError(413, "payload_too_large", message))
-        elif self.packet_type == packet.EVENT and not is_client_event(self.data):
-            self._reject(ApiError(400, "malformed_packet", "The event name is invalid."))
-
-    def _reject(self, error: ApiError) -> None:
-        self.packet_type = packet.EVENT
-        self.data = [INVALID_PACKET_EVENT, error]
+            raise ApiError(413, "payload_too_large", message)
+        if not is_client_packet(self.packet_type, self.data):
+            raise create_malformed_packet_error("its type or event name is invalid")

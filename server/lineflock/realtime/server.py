@@ -15,7 +15,7 @@ from lineflock.accounts.authentication import (
     create_unauthorized_error,
     get_active_user,
 )
-from lineflock.errors import ApiError, convert_exception
+from lineflock.errors import ApiError, ErrorResponse, convert_exception
 from lineflock.realtime.connections import Connection
 from lineflock.realtime.events import EventBlueprint, SocketEvent
 from lineflock.realtime.packets import JsonPacket
@@ -83,8 +83,8 @@ class EventDispatcher:
 
     def _run_handler(self, event_name: str, sid: str, data: object) -> object:
         # `JsonPacket` replaces the data of an unusable packet with the error to report.
-        if isinstance(data, ApiError):
-            raise data
+        if isinstance(data, ErrorResponse):
+            return data
         if event_name not in self._events:
             raise ApiError(404, "unknown_event", "The server has no event of this name.")
         with self._app.app_context():
