@@ -55,13 +55,14 @@ export const pickPath = (context: EditorContext, point: Point): PathRecord | nul
     return hit?.path ?? null;
 };
 
-/** Commits one step that replaces each selected path, in paint order, by `updatePath`'s result. */
+/** Commits `updatePath`'s results as one step. Pass `paths` when the order of the calls matters. */
 export const updateSelectedPaths = (
     context: EditorContext,
     updatePath: (path: PathRecord) => PathRecord,
+    paths = getSelectedPaths(context),
 ): void => {
     const edits: Edit[] = [];
-    context.document.sortPaths(getSelectedPaths(context)).forEach((original) => {
+    paths.forEach((original) => {
         const path = updatePath(original);
         if (getChangedPathProperties(original, path).length > 0)
             edits.push({ type: 'update', path });

@@ -1,6 +1,7 @@
 import { updatePathRecord } from '@/engine/document/paths';
 import { createZAllocator, type StackSide } from '@/engine/document/stacking';
 import { createTransformClamp, transformPath } from '@/engine/document/transformPaths';
+import type { PathRecord } from '@/engine/document/types';
 import type { EditorContext } from '@/engine/editor/context';
 import { commitNewPaths } from '@/engine/editor/newPath';
 import { getSelectedPaths, selectPaths, updateSelectedPaths } from '@/engine/editor/selection';
@@ -19,15 +20,16 @@ const COPY_OFFSET = 16;
 export const createSelectionCommands = (context: EditorContext): SelectionCommands => {
     const { document, random } = context;
 
+    const getSortedPaths = (): PathRecord[] => document.sortPaths(getSelectedPaths(context));
+
     const restackSelection = (side: StackSide): void => {
         const allocateZ = createZAllocator(document, random, side);
-        const paths = document.sortPaths(getSelectedPaths(context));
+        const paths = getSortedPaths();
         if (side === 'back') paths.reverse();
-        context.commitEdits(
-            paths.map((path) => ({
-                type: 'update',
-                path: updatePathRecord(path, { z: allocateZ(path.layerId) }),
-            })),
+        updateSelectedPaths(
+            context,
+            (path) => updatePathRecord(path, { z: allocateZ(path.layerId) }),
+            paths,
         );
     };
 
@@ -39,7 +41,7 @@ export const createSelectionCommands = (context: EditorContext): SelectionComman
             );
         },
         copySelection: () => {
-            const paths = document.sortPaths(getSelectedPaths(context));
+            const paths = getSortedPaths();
             const view = context.getView();
             const distance = COPY_OFFSET / view.zoom;
             const offset = transformVector(createRotation(getScreenAngle(view)), {
@@ -69,10 +71,13 @@ export const createSelectionCommands = (context: EditorContext): SelectionComman
             const refusal = getLayerRefusal(document.getLayers(), layerId);
             if (refusal) return context.reportRefusal(refusal);
             const allocateZ = createZAllocator(document, random, 'front');
-            updateSelectedPaths(context, (path) =>
-                path.layerId === layerId
-                    ? path
-                    : updatePathRecord(path, { layerId, z: allocateZ(layerId) }),
+            updateSelectedPaths(
+                context,
+                (path) =>
+                    path.layerId === layerId
+                        ? path
+                        : updatePathRecord(path, { layerId, z: allocateZ(layerId) }),
+                getSortedPaths(),
             );
         },
         bringSelectionToFront: () => restackSelection('front'),
