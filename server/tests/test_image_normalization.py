@@ -59,9 +59,10 @@ def test_metadata_is_removed(image_format):
 
 @pytest.mark.parametrize(
     "exif",
-    [b"nonsense", bytes.fromhex("4d4d002a 00000008 0001 0112 0003 00000000 00000000 00000000")],
-    ids=["invalid header", "orientation without a value"],
+    [b"nonsense", bytes.fromhex("4d4d002a 00000008 0001 0112 0003 00000003 00060000 00000000")],
+    ids=["invalid header", "orientation offset past the end"],
 )
+@pytest.mark.filterwarnings("ignore::UserWarning")
 def test_unreadable_exif_is_ignored(exif):
     assert normalize_content(encode_image(exif=exif)).size == (40, 30)
 
