@@ -31,9 +31,11 @@ export const cacheChatMessage = async (
     };
 
     insertMessage();
-    if (queryClient.isFetching({ queryKey }) === 0) return;
+    const state = queryClient.getQueryState(queryKey);
+    if (state?.data && state.fetchStatus === 'idle') return;
 
-    // The response in flight replaces the history, and may have been read before `message`.
+    // Retries a history that failed to load, or awaits the request in flight. Its response
+    // replaces the history, and may have been read before `message` was stored.
     await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
     insertMessage();
 };

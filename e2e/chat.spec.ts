@@ -15,7 +15,7 @@ import {
     sendMessage,
 } from '@/e2e/testing/drawingRooms';
 import { expect, test } from '@/e2e/testing/fixtures';
-import { getButton } from '@/e2e/testing/screens';
+import { getButton, getSheet } from '@/e2e/testing/screens';
 
 /** The server's rate limit. */
 const MESSAGES_PER_AUTHOR = 10;
@@ -85,16 +85,17 @@ test('a retry after a lost acknowledgement posts the message once', async ({ mem
     const { page } = member;
     const drawing = await createOnlineDrawing(member);
     await dropServerPacket(page, 'Only once');
-    // The history would reveal the stored message and make the retry unnecessary.
-    await page.route(`${API_URL}/drawings/*/messages`, (route) => route.abort());
     await page.reload();
     await openDrawing(page, drawing.title);
     await expectSynced(page);
     await openChat(page);
+    await expect(page.getByText('No messages yet')).toBeVisible();
+    // The history would reveal the stored message and make the retry unnecessary.
+    await page.route(`${API_URL}/drawings/*/messages`, (route) => route.abort());
     await getMessageField(page).fill('Only once');
     await getButton(page, 'Send').tap();
 
-    await getButton(page, 'Retry').tap();
+    await getButton(getSheet(page, 'Chat'), 'Retry').tap();
 
     await expect(getMessage(page, 'Only once')).toBeVisible();
     expect((await getChatMessages(member.api, drawing.id)).items).toHaveLength(1);

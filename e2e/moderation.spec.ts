@@ -45,7 +45,7 @@ test.describe('view only', () => {
         await drawLine(editor.page, [80, 300], [300, 300]);
         await openParticipantActions(owner.page, editor.username);
         await owner.page.getByRole('switch', { name: 'View only' }).tap();
-        await expect(owner.page.getByText('Viewer', { exact: true })).toBeAttached();
+        await expect(getButton(owner.page, editor.username)).toContainText('Viewer');
 
         await editor.page.context().setOffline(false);
         await getButton(editor.page, 'Save as offline copy').tap();
