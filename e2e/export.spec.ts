@@ -16,7 +16,7 @@ import {
 import { createArc, drawLine, drawStroke, tapCanvas } from '@/e2e/testing/canvasTouches';
 import { exportDrawing, openSvg } from '@/e2e/testing/exportFile';
 import { expect, test } from '@/e2e/testing/fixtures';
-import { addImage } from '@/e2e/testing/images';
+import { addImage, createImageFile } from '@/e2e/testing/images';
 import { getButton } from '@/e2e/testing/screens';
 
 /** The part of the canvas that no bar or compass covers. */
@@ -44,7 +44,8 @@ const drawWithEveryTool = async (page: Page) => {
     await getButton(page, 'Copy').tap();
     await drawLine(page, [110, 230], [110, 400]);
 
-    await addImage(page);
+    // These proportions put the edges on whole pixels, where the renderers antialias alike.
+    await addImage(page, await createImageFile(page, { width: 390, height: 130 }));
     await drawLine(page, [195, 400], [225, 410]);
 
     await changeLayers(page, 'Layer 2');
@@ -108,7 +109,7 @@ test('rsvg-convert renders an export that uses every tool like the canvas', asyn
     test.skip(spawnSync('rsvg-convert', ['--version']).status !== 0, 'rsvg-convert is not on PATH');
     await drawWithEveryTool(page);
 
-    const png = execFileSync('rsvg-convert', { input: await exportDrawing(page) });
+    const png = execFileSync('rsvg-convert', { input: await exportDrawing(page), stdio: 'pipe' });
 
     await expectCanvasToMatch(page, png, 'image/png');
 });

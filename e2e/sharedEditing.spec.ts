@@ -2,7 +2,6 @@ import { expectColor, expectInk, expectNoInk } from '@/e2e/testing/canvasPixels'
 import {
     chooseMenuItem,
     expectSynced,
-    openDrawing,
     openNewOfflineDrawing,
     selectTool,
 } from '@/e2e/testing/canvasScreen';

@@ -57,7 +57,7 @@ const ExportPreview = ({
                     .then(files.readImagePreview)
                     .catch(() => null),
         }),
-        [hasHiddenLayers, images, files],
+        [document, hasHiddenLayers, images, files],
     );
     const svg = usePreviewSvg(document, options);
 

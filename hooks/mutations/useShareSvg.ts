@@ -31,11 +31,11 @@ export const useShareSvg = (document: ReadonlyDocument, images: DrawingImages): 
     const { mutate, isPending, error } = useMutation({
         mutationFn: async (options: ShareOptions) => {
             controllerRef.current = new AbortController();
-            const yieldIfDue = createCancellableYield(controllerRef.current.signal);
+            const { signal } = controllerRef.current;
             setPercentage(0);
             const svg = await exportSvg(document, {
                 ...options,
-                yieldIfDue,
+                yieldIfDue: createCancellableYield(signal),
                 readImageBase64: async (url) => files.readBase64(await images.loadImageFile(url)),
                 onProgress: (fraction) => setPercentage(Math.floor(fraction * 100)),
             });
@@ -44,8 +44,7 @@ export const useShareSvg = (document: ReadonlyDocument, images: DrawingImages): 
             const path = `${EXPORT_DIRECTORY}/${getExportFileName(options.title)}`;
             await files.removePath(EXPORT_DIRECTORY);
             await files.writeText(path, svg);
-            await yieldIfDue();
-            await sharing.shareSvgFile(path);
+            if (!signal.aborted) await sharing.shareSvgFile(path);
         },
     });
 
