@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { getSplineDistance, isPointInFill } from '@/engine/geometry/proximity';
-import { flattenSpline } from '@/engine/geometry/spline';
 import type { Spline } from '@/engine/geometry/types';
 import { clipFill, clipLine, clipStroke, MAX_OVERHANG } from '@/engine/rendering/clipping';
 import { createRandom } from '@/engine/testing/random';

@@ -37,7 +37,7 @@ export type CanvasCamera = {
     /* The remaining members serve the surface's own components. */
     sharedCamera: SharedValue<Camera>;
     /** Applies a camera that the user's touch determines. */
-    steerCamera: Worklet<(camera: Camera) => void>;
+    applyTouchCamera: Worklet<(camera: Camera) => void>;
     /** Animates to a near `camera` and cuts to a distant one. Following continues. */
     moveTo(camera: Camera): void;
     setLayout(size: Size, insets: Insets): void;
@@ -114,7 +114,7 @@ export const useCanvasCamera = (
             zoomToFit: () => changeCamera(getFittedCamera(viewport.getState())),
             rotateTo: (rotationDeg) => changeCamera({ rotationDeg }),
             sharedCamera,
-            steerCamera: (camera) => {
+            applyTouchCamera: (camera) => {
                 'worklet';
                 setCamera(camera);
                 scheduleOnRN(stopFollowing);

@@ -16,7 +16,7 @@ type CompassGesture = { gesture: ComposedGesture; isPressed: SharedValue<boolean
 
 /** A drag around the centre of a view of `diameter` turns the canvas by the same angle. */
 export const useCompassGesture = (
-    { sharedCamera, steerCamera }: CanvasCamera,
+    { sharedCamera, applyTouchCamera }: CanvasCamera,
     diameter: number,
     onTap: () => void,
 ): CompassGesture => {
@@ -35,7 +35,7 @@ export const useCompassGesture = (
         },
         onUpdate: ({ x, y }) => {
             'worklet';
-            steerCamera(turnCamera(sharedCamera.get(), center, lastPoint.get(), { x, y }));
+            applyTouchCamera(turnCamera(sharedCamera.get(), center, lastPoint.get(), { x, y }));
             lastPoint.set({ x, y });
         },
         onFinalize: () => {

@@ -1,11 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { createFrameTask } from '@/engine/rendering/timeSlicing';
 import { createStore, type ReadonlyStore } from '@/engine/store';
 import type { Viewport } from '@/engine/viewport/camera';
 import type { Presence, PresentUser } from '@/sync/presence/types';
 
+import { frameScheduler } from '@/hooks/canvas/surface/frameScheduler';
 import { useStore } from '@/hooks/useStore';
+
+/** Mounting the cursors of a full room in one frame would be a long task. */
+const MAX_ADDITIONS_PER_FRAME = 8;
 
 export type UserIdentity = Pick<PresentUser, 'userId' | 'username' | 'color'>;
 
@@ -20,18 +25,26 @@ export const useSelectedUsers = (
     const [selection] = useState(() => createStore<readonly UserIdentity[]>([]));
 
     useEffect(() => {
-        const updateSelection = (): void => {
-            const identities = selectUsers(viewport.getState(), users.getState()).map(
-                ({ userId, username, color }) => ({ userId, username, color }),
-            );
+        const frameTask = createFrameTask(frameScheduler, () => {
+            const previousIds = new Set(selection.getState().map((user) => user.userId));
+            const selectedUsers = selectUsers(viewport.getState(), users.getState());
+            const deferredUsers = selectedUsers
+                .filter((user) => !previousIds.has(user.userId))
+                .slice(MAX_ADDITIONS_PER_FRAME);
+            if (deferredUsers.length > 0) frameTask.request();
+
+            const identities = selectedUsers
+                .filter((user) => !deferredUsers.includes(user))
+                .map(({ userId, username, color }) => ({ userId, username, color }));
             selection.setState(replaceEqualDeep(selection.getState(), identities));
-        };
-        updateSelection();
-        const unsubscribeUsers = users.subscribe(updateSelection);
-        const unsubscribeViewport = viewport.subscribe(updateSelection);
+        });
+        frameTask.request();
+        const unsubscribeUsers = users.subscribe(frameTask.request);
+        const unsubscribeViewport = viewport.subscribe(frameTask.request);
         return () => {
             unsubscribeUsers();
             unsubscribeViewport();
+            frameTask.cancel();
         };
     }, [users, viewport, selectUsers, selection]);
 

@@ -26,7 +26,7 @@ const getChangedPointers = (event: GestureTouchEvent): Pointer[] => {
 
 /** Feeds the touch machine on the UI runtime and moves the camera. `onEffect` gets every effect. */
 export const useSurfaceGesture = (
-    { sharedCamera, steerCamera }: CanvasCamera,
+    { sharedCamera, applyTouchCamera }: CanvasCamera,
     size: Size,
     toolInput: ToolInput,
     onEffect?: Worklet<(effect: TouchEffect) => void>,
@@ -40,7 +40,7 @@ export const useSurfaceGesture = (
         const context = { timeMs: performance.now(), viewport: { camera, size }, toolInput };
         const { state, effect } = reduceTouch(touchState.get(), input, context);
         touchState.set(state);
-        if (effect?.type === 'camera') steerCamera(effect.camera);
+        if (effect?.type === 'camera') applyTouchCamera(effect.camera);
         if (effect) onEffect?.(effect);
     };
 
@@ -64,7 +64,7 @@ export const useSurfaceGesture = (
         // On Android, the first touch event still has the pointer type of the previous gesture.
         onBegin: (event) => {
             'worklet';
-            steerCamera(sharedCamera.get());
+            applyTouchCamera(sharedCamera.get());
             dispatchInput({ type: 'begin', isStylus: event.pointerType === PointerType.STYLUS });
         },
         onTouchesDown: (event) => {

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { PRESENCE_EXPIRY_MS } from '@/sync/presence/presenceReceiver';
 import type { PresenceEntry } from '@/sync/protocol/types';
 
+import { readAnimatedStyle } from '@/components/canvas/surface/testing/nativeTree';
 import {
     advanceTime,
     readInk,
@@ -38,7 +38,7 @@ describe('another user', () => {
         const { moveAda } = await renderRoom(195);
         const getOffset = () =>
             (
-                getAnimatedStyle(screen.getByText('ada').parent!).transform as {
+                readAnimatedStyle(screen.getByText('ada').parent!).transform as {
                     translateX: number;
                 }[]
             )[0].translateX;
@@ -79,6 +79,21 @@ describe('another user', () => {
         expect(getView().x).toBe(9000);
         expect(screen.queryByLabelText('Jump to ada')).toBeNull();
     });
+});
+
+test('every user of a full room gets a cursor from one update', async () => {
+    const { receiver } = await renderSurface();
+    const entries = Array.from({ length: 49 }, (_, index) => ({
+        ...ADA,
+        userId: `user-${index}`,
+        x: index * 5,
+        y: 300,
+        stroke: null,
+    }));
+
+    await runAction(() => receiver.receiveEntries(entries));
+
+    expect(screen.getAllByText('ada')).toHaveLength(49);
 });
 
 describe('following', () => {

@@ -1,4 +1,6 @@
 import type { screen } from '@testing-library/react-native';
+import type { ViewStyle } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 export type NativeNode = NonNullable<typeof screen.root>;
 
@@ -7,6 +9,9 @@ export const findSurfaces = (root: NativeNode) =>
 
 export const findImages = (root: NativeNode) =>
     root.queryAll((node) => node.type.includes('ExpoImage'));
+
+/** Reanimated publishes the type of this function's stub for the web, which takes no argument. */
+export const readAnimatedStyle = getAnimatedStyle as unknown as (node: NativeNode) => ViewStyle;
 
 /** Under Jest, Reanimated leaves animated props on the `Path` element and not on its native view. */
 const getAnimatedProps = (node: NativeNode) =>
