@@ -7,7 +7,7 @@ import type { ConnectionStatus, RealtimeConnection, RealtimeEvents } from '@/syn
 import { getBackoffMs } from '@/sync/scheduling/retryLoop';
 import { ServerError, type ServerErrorBody } from '@/sync/serverError';
 
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 
 const SOCKET_OPTIONS = {
     transports: ['websocket'],

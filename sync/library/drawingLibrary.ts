@@ -98,7 +98,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
     };
 
     const resumeOnlineWork = createCommand(() => {
-        if (realtime.status.getState().isConnected) mover.resumeMoves();
+        mover.resumeMoves();
         return onlineDrawings.refreshDrawings();
     });
 

@@ -1,4 +1,4 @@
-import { FREE_IMAGE_LIMIT } from '@/sync/library/moveOnline';
+import { FREE_IMAGE_LIMIT, MOVE_RESUME_DELAY_MS } from '@/sync/library/moveOnline';
 import { MoveCancelledError } from '@/sync/library/moveTransfer';
 import { ServerError } from '@/sync/serverError';
 import { buildErrorBody } from '@/sync/testing/fakeServer';
@@ -168,6 +168,17 @@ describe('an interrupted move', () => {
 
         expect(device.network.getRequests('op').flat()).toHaveLength(300);
         expect(world.getLog(targetId)).toHaveLength(PATH_COUNT);
+    });
+
+    test('resumes by itself after a temporary server error', async () => {
+        const { world, device, drawingId } = await createOriginal();
+        world.server.options.getRejection = () => buildErrorBody(503, 'service_unavailable');
+        await expect(device.library.moveOnline(drawingId, FREE)).rejects.toThrow(ServerError);
+
+        world.server.options.getRejection = () => null;
+        await world.clock.advanceTime(2 * MOVE_RESUME_DELAY_MS);
+
+        expect(device.getSummaries()).toMatchObject([{ mode: 'online' }]);
     });
 
     test('skips no path when its chunks then load in another order', async () => {

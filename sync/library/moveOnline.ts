@@ -7,12 +7,14 @@ import { getImageUrls } from '@/sync/library/newDrawing';
 import type { MoveStatus } from '@/sync/library/types';
 import { isFinalError } from '@/sync/protocol/errors';
 import { ignoreError, waitForState } from '@/sync/scheduling/tasks';
+import { createTimer } from '@/sync/scheduling/timer';
 import { ServerError } from '@/sync/serverError';
 import type { SessionRegistry } from '@/sync/session/sessionRegistry';
 import type { LoadedDrawing, SharedSession } from '@/sync/session/sharedSession';
 import { INITIAL_POSITION, type MoveState } from '@/sync/storage/head';
 
 export const FREE_IMAGE_LIMIT = 3;
+export const MOVE_RESUME_DELAY_MS = 15_000;
 
 export type Mover = {
     /** `imageLimit` is checked before anything is sent. The server enforces it in any case. */
@@ -37,7 +39,8 @@ export const createMover = (
     catalog: Catalog,
     sessions: SessionRegistry,
 ): Mover => {
-    const { realtime, generateId } = context.ports;
+    const { clock, realtime, generateId } = context.ports;
+    const resumeTimer = createTimer(clock, () => resumeMoves());
     const runsByDrawingId = new Map<string, Promise<string>>();
     const errorCodesByDrawingId = new Map<string, string>();
 
@@ -121,6 +124,7 @@ export const createMover = (
             return await run;
         } catch (error) {
             if (isFinalError(error)) errorCodesByDrawingId.set(drawingId, error.code);
+            else resumeTimer.start(MOVE_RESUME_DELAY_MS);
             throw error;
         } finally {
             runsByDrawingId.delete(drawingId);
@@ -128,16 +132,20 @@ export const createMover = (
         }
     };
 
+    const resumeMoves = (): void => {
+        if (!realtime.status.getState().isConnected) return;
+        catalog.getDrawingsOf(null).forEach(({ stored }) => {
+            const { drawingId } = stored.location;
+            const isOwnMove = stored.getMetadata().move?.userId === context.getUserId();
+            if (isOwnMove && !errorCodesByDrawingId.has(drawingId)) {
+                moveOnline(drawingId, Infinity).catch(ignoreError);
+            }
+        });
+    };
+
     return {
         moveOnline,
-        resumeMoves: () =>
-            catalog.getDrawingsOf(null).forEach(({ stored }) => {
-                const { drawingId } = stored.location;
-                const isOwnMove = stored.getMetadata().move?.userId === context.getUserId();
-                if (isOwnMove && !errorCodesByDrawingId.has(drawingId)) {
-                    moveOnline(drawingId, Infinity).catch(ignoreError);
-                }
-            }),
+        resumeMoves,
         cancelMove,
         waitUntilStopped: async (drawingId) => {
             await runsByDrawingId.get(drawingId)?.catch(ignoreError);

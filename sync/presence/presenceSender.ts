@@ -7,8 +7,8 @@ import type { PresenceUpdate } from '@/sync/protocol/types';
 import { createTimer } from '@/sync/scheduling/timer';
 
 export const PRESENCE_THROTTLE_MS = 100;
-export const PRESENCE_REPEAT_MS = 5_000;
-export const MAX_POINTS_PER_UPDATE = 128;
+const PRESENCE_REPEAT_MS = 5_000;
+const MAX_POINTS_PER_UPDATE = 128;
 
 export type PresenceSender = Omit<Presence, 'users' | 'strokePreviews'> & {
     /** Sends the cursor again, if there is one. */

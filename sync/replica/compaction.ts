@@ -1,3 +1,4 @@
+import type { PathRecord } from '@/engine/document/types';
 import type { StoragePorts } from '@/sync/ports';
 import type { ReplicaState } from '@/sync/replica/replicaState';
 import { coalesceTask, ignoreError } from '@/sync/scheduling/tasks';
@@ -26,9 +27,10 @@ export const createCompactor = (
 
     const switchSnapshot = async (): Promise<void> => {
         // Edits continue while the chunks are written, and stay in the overlay.
-        const changes = new Map(state.overlay);
-        const { chunks, manifestIds } = await writeSnapshot(ports, stored, snapshot, changes);
         const slicer = createTimeSlicer(ports.clock);
+        const changes = new Map<string, PathRecord | null>();
+        await slicer.visitItems(state.overlay, ([pathId, record]) => changes.set(pathId, record));
+        const { chunks, manifestIds } = await writeSnapshot(ports, stored, snapshot, changes);
         await snapshot.replaceChunks(slicer, chunks);
         await slicer.visitItems(changes, ([pathId, record]) => {
             if (state.overlay.get(pathId) === record) state.overlay.delete(pathId);

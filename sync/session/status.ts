@@ -3,7 +3,7 @@ import type { LocalDrawing } from '@/sync/library/localDrawing';
 import type { ReadOnlyReason, SessionPhase, SessionStatus } from '@/sync/session/types';
 import type { DrawingMetadata } from '@/sync/storage/head';
 
-export const REPEATED_FAILURE_COUNT = 3;
+const REPEATED_FAILURE_COUNT = 3;
 
 export const LOADING_STATUS: SessionStatus = {
     phase: 'loading',

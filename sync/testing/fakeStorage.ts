@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/sync/ports';
 
-export const MAX_VALUE_BYTES = 256 * 1024;
-export const MAX_KEYS_PER_CALL = 500;
+const MAX_VALUE_BYTES = 256 * 1024;
+const MAX_KEYS_PER_CALL = 500;
 
 export type FakeStorage = KeyValueStorage & {
     rows: Map<string, string>;

@@ -107,12 +107,18 @@ const createSimulatedUser = (world: TestWorld, device: TestDevice, drawingId: st
 export const runSimulation = async (seed: number) => {
     const world = createTestWorld(seed);
     const { clock, server, random } = world;
-    server.options.pageSize = 5;
+    // The largest size takes several chunks, and is compacted right after its download.
+    const initialPathCount = pickWeighted(random, [
+        [10, 0],
+        [10, 12],
+        [1, 1_200],
+    ]);
+    server.options.pageSize = 5 + initialPathCount / 4;
 
     const devices = await Promise.all(USER_IDS.map(world.addDevice));
     const drawingId = await world.createOnlineDrawing(devices[0]);
     const session = await devices[0].openDrawing(drawingId);
-    const initialPathCount = world.addPaths(session, pickItem(random, [0, 12])).length;
+    world.addPaths(session, initialPathCount);
     session.close();
     await clock.advanceTime(0);
     for (const device of devices.slice(1)) await world.joinDrawing(device, drawingId);
