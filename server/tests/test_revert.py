@@ -1,3 +1,5 @@
+import tracemalloc
+
 import pytest
 
 from lineflock.moderation import revert_edits
@@ -73,6 +75,21 @@ def test_batches_form_one_change_set_whose_end_is_broadcast(
     operations = owner.get_items(f"/drawings/{drawing['id']}/operations", since=5)
     assert len({operation["changeSetId"] for operation in operations}) == 1
     assert socket.get_events("op:applied") == [operations[4:]]
+
+
+def test_long_history_is_not_held_in_memory(owner, editor, drawing, path_id, revert_member):
+    # Each of these payloads takes about 1 MB once it is parsed.
+    anchors = [build_anchor(100, 100)] * 2000
+    for _ in range(30):
+        commit_operations(editor, build_update(drawing, path_id, anchors=anchors))
+
+    tracemalloc.start()
+    result = revert_member(editor).json
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert result["operationCount"] == 1
+    assert peak_bytes < 20_000_000
 
 
 def test_later_change_to_another_property_is_kept(owner, editor, drawing, path_id, revert_member):

@@ -11,27 +11,37 @@ class HistoryEntry(NamedTuple):
     is_reverted: bool
 
 
-def replay_path(history: Iterable[HistoryEntry]) -> dict[str, Any] | None:
-    """Return a path's payload without its reverted entries, or None if it should not exist.
+class PathReplay(NamedTuple):
+    # The payload without the reverted entries, or None if the path should not exist.
+    target: dict[str, Any] | None
+    # The payload of the last add or update.
+    latest: Properties
+    is_deleted: bool
+
+
+def replay_path(history: Iterable[HistoryEntry]) -> PathReplay:
+    """Replay one path's `history` without its reverted entries.
 
     Each payload holds the whole path, so an entry is credited only with the properties in
     which it differs from the previous payload. A path that a reverted entry added survives
     when a kept entry edited it, because deleting it would discard that edit.
     """
     properties: dict[str, Any] = {}
-    previous_payload: Properties | None = None
-    is_live = False
+    latest: Properties = {}
+    should_exist = False
+    is_deleted = True
     for payload, is_reverted in history:
+        is_deleted = payload is None
         if not is_reverted:
-            is_live = payload is not None
+            should_exist = not is_deleted
         if payload is None:
             continue
-        if previous_payload is None:
+        if not latest:
             properties = dict(payload)
         elif not is_reverted:
-            properties |= diff_properties(previous_payload, payload)
-        previous_payload = payload
-    return properties if is_live else None
+            properties |= diff_properties(latest, payload)
+        latest = payload
+    return PathReplay(properties if should_exist else None, latest, is_deleted)
 
 
 def replay_layers(

@@ -1,22 +1,23 @@
 """Finds the edits that undo one user's changes to a drawing."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import ValidationError
 from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from lineflock.database import db
 from lineflock.drawings.models import Drawing
 from lineflock.moderation.models import Revert
 from lineflock.moderation.replay import HistoryEntry, diff_properties, replay_layers, replay_path
-from lineflock.operations.history import load_payloads
+from lineflock.operations.history import read_payloads
 from lineflock.operations.models import Operation
 from lineflock.operations.payloads import PathPayload
 
 # Bounds memory, and the time between the queries during which other requests run.
-PATH_BATCH_SIZE = 250
+PATH_BATCH_SIZE = 100
 
 # The `type`, `pathId` and `payload` of an operation.
 Edit = dict[str, Any]
@@ -33,8 +34,10 @@ def find_path_edits(
     paths = db.session.execute(
         select(
             Operation.path_id,
-            func.array_agg(Operation.sequence_number).label("sequence_numbers"),
-            func.array_agg(Operation.user_id),
+            func.array_agg(
+                aggregate_order_by(Operation.sequence_number, Operation.sequence_number)
+            ),
+            func.array_agg(aggregate_order_by(Operation.user_id, Operation.sequence_number)),
         )
         .where(Operation.drawing_id == drawing.id, Operation.path_id.is_not(None))
         .group_by(Operation.path_id)
@@ -42,33 +45,32 @@ def find_path_edits(
         .execution_options(yield_per=PATH_BATCH_SIZE)
     )
     for batch in paths.partitions():
-        payloads = load_payloads(
-            drawing.id, (number for path in batch for number in path.sequence_numbers)
+        payloads = read_payloads(
+            drawing.id, [number for _, sequence_numbers, _ in batch for number in sequence_numbers]
         )
         edits = []
         for path_id, sequence_numbers, author_ids in batch:
-            history = [
-                HistoryEntry(payloads[number], is_reverted(reverts, author_id, number))
-                for number, author_id in sorted(zip(sequence_numbers, author_ids, strict=True))
-            ]
+            history = (
+                HistoryEntry(next(payloads), is_reverted(reverts, author_id, number))
+                for number, author_id in zip(sequence_numbers, author_ids, strict=True)
+            )
             if edit := find_path_edit(history):
                 edits.append(edit | {"pathId": path_id})
         yield edits
 
 
-def find_path_edit(history: Sequence[HistoryEntry]) -> Edit | None:
-    current, target = history[-1].payload, replay_path(history)
-    if target == current:
-        return None
+def find_path_edit(history: Iterable[HistoryEntry]) -> Edit | None:
+    target, latest, is_deleted = replay_path(history)
     if target is None:
-        return {"type": "delete"}
+        return None if is_deleted else {"type": "delete"}
+    if target == latest:
+        return {"type": "add", "payload": target} if is_deleted else None
     try:
         PathPayload.model_validate(target)
     except ValidationError:
         # One user's anchors under another user's transform can lie outside the canvas.
-        latest = next(entry.payload for entry in reversed(history) if entry.payload)
         target |= {"anchors": latest["anchors"], "transform": latest["transform"]}
-    return {"type": "add" if current is None else "update", "payload": target}
+    return {"type": "add" if is_deleted else "update", "payload": target}
 
 
 def find_layer_edits(drawing: Drawing, reverts: Sequence[Revert]) -> list[Edit]:
@@ -78,8 +80,7 @@ def find_layer_edits(drawing: Drawing, reverts: Sequence[Revert]) -> list[Edit]:
         .order_by(Operation.sequence_number)
     )
     kept = [number for user_id, number in operations if not is_reverted(reverts, user_id, number)]
-    payloads = load_payloads(drawing.id, kept)
-    target_layers = replay_layers(drawing.initial_layers, (payloads[number] for number in kept))
+    target_layers = replay_layers(drawing.initial_layers, read_payloads(drawing.id, kept))
     current_layers = {
         str(layer.id): {"name": layer.name, "visible": layer.visible, "locked": layer.locked}
         for layer in drawing.layers

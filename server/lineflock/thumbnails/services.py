@@ -1,5 +1,5 @@
 import time
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Iterator
 from functools import lru_cache, partial
 from io import BytesIO
 from itertools import takewhile
@@ -14,20 +14,13 @@ from lineflock.database import db
 from lineflock.drawings.models import Drawing
 from lineflock.media import get_drawing_directory, write_media_file
 from lineflock.operations import models
-from lineflock.operations.history import load_payloads
+from lineflock.operations.history import PAYLOAD_BATCH_SIZE, read_payloads
 from lineflock.operations.queries import select_live_paths
-from lineflock.thumbnails.geometry import (
-    Bounds,
-    PathPayload,
-    compute_content_bounds,
-    compute_path_bounds,
-)
+from lineflock.thumbnails.geometry import Bounds, compute_content_bounds, compute_path_bounds
 from lineflock.thumbnails.renderer import SURFACE_WIDTH, THUMBNAIL_SIZE, render_thumbnail
 
 Item = TypeVar("Item")
 
-# Payloads are read twice, in batches, because those of a full drawing can exceed memory.
-BATCH_SIZE = 200
 CACHED_IMAGE_COUNT = 8
 # Past this time a drawing gets a partial thumbnail, instead of delaying all others.
 MAX_PASS_SECONDS = 60
@@ -66,6 +59,7 @@ def limit_duration(items: Iterable[Item]) -> Iterator[Item]:
 
 
 def render_drawing(drawing: Drawing) -> Image.Image:
+    """Read the payloads twice, to sort and to paint, so that they are never all in memory."""
     summaries = sorted(limit_duration(summarize_visible_paths(drawing)))
     if not summaries:
         return Image.new("RGB", THUMBNAIL_SIZE, "white")
@@ -79,19 +73,12 @@ def render_drawing(drawing: Drawing) -> Image.Image:
 def summarize_visible_paths(drawing: Drawing) -> Iterator[PathSummary]:
     layer_indexes = {str(layer.id): layer.index for layer in drawing.layers if layer.visible}
     statement = select_live_paths(drawing.id).add_columns(models.Path.sequence_number)
-    with db.session.execute(statement.execution_options(yield_per=BATCH_SIZE)) as rows:
+    with db.session.execute(statement.execution_options(yield_per=PAYLOAD_BATCH_SIZE)) as rows:
         for row in rows:
             path = orjson.loads(row.payload)
             if (layer_index := layer_indexes.get(path["layerId"])) is not None:
                 bounds = compute_path_bounds(path)
                 yield PathSummary(layer_index, path["z"], row.id, row.sequence_number, bounds)
-
-
-def read_payloads(drawing_id: UUID, sequence_numbers: Sequence[int]) -> Iterator[PathPayload]:
-    for start_index in range(0, len(sequence_numbers), BATCH_SIZE):
-        batch = sequence_numbers[start_index : start_index + BATCH_SIZE]
-        payloads = load_payloads(drawing_id, batch)
-        yield from (payloads[sequence_number] for sequence_number in batch)
 
 
 def load_image(drawing_id: UUID, image_url: str) -> Image.Image:
