@@ -96,6 +96,10 @@ class TestImages:
         header = encode_image(Image.new("1", (12_000, 10_001)), compress_level=1)[:100]
         assert get_error(post_image(owner, drawing, header)) == (413, "too_many_pixels")
 
+    def test_edge_of_more_than_65535_pixels_is_refused(self, owner, drawing):
+        content = encode_image(Image.new("1", (1, 65_536)))
+        assert get_error(post_image(owner, drawing, content)) == (413, "too_many_pixels")
+
 
 class TestChat:
     @pytest.mark.parametrize(

@@ -10,6 +10,8 @@ from pillow_heif import register_heif_opener
 from lineflock.errors import ApiError
 
 MAX_PIXEL_COUNT = 120_000_000
+# Pillow allocates a pointer for each row, which triples the memory of a one-pixel-wide image.
+MAX_SOURCE_EDGE_LENGTH = 65_535
 MAX_EDGE_LENGTH = 4096
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF")
 # Pillow's and libheif's parsers report malformed data with any of these.
@@ -55,12 +57,13 @@ def normalize_image(stream: IO[bytes]) -> NormalizedImage:
 
 
 def decode_image(source: Image.Image) -> Image.Image:
-    if source.width * source.height > MAX_PIXEL_COUNT:
+    if source.width * source.height > MAX_PIXEL_COUNT or max(source.size) > MAX_SOURCE_EDGE_LENGTH:
         raise ApiError(
             413,
             "too_many_pixels",
             f"The image has {source.width} x {source.height} pixels; "
-            f"the limit is {MAX_PIXEL_COUNT // 1_000_000} megapixels.",
+            f"the limit is {MAX_PIXEL_COUNT // 1_000_000} megapixels "
+            f"and {MAX_SOURCE_EDGE_LENGTH} pixels on an edge.",
         )
     # A large JPEG decodes at a fraction of its size.
     source.draft(None, compute_output_size(source))
