@@ -2,9 +2,10 @@
 
 from contextvars import copy_context
 
-import gevent
 from flask import Flask, Response
 from flask_compress import Compress
+
+from lineflock.threads import run_in_thread
 
 # Compressing this much takes about a millisecond.
 MAX_INLINE_BYTES = 32 * 1024
@@ -20,4 +21,4 @@ def init_compression(app: Flask) -> None:
             return compress.after_request(response)
         # The compressors release the GIL, so the event loop runs while a native thread works.
         context = copy_context()
-        return gevent.get_hub().threadpool.apply(context.run, (compress.after_request, response))
+        return run_in_thread(lambda: context.run(compress.after_request, response))

@@ -1,12 +1,9 @@
 import os
-from collections.abc import Callable
 from pathlib import Path
 from threading import BoundedSemaphore
-from typing import IO, TypeVar, TypeVarTuple
+from typing import IO
 from uuid import UUID, uuid4
 
-import gevent
-from gevent.util import wrap_errors
 from sqlalchemy import update
 
 from lineflock.accounts.models import User
@@ -20,9 +17,7 @@ from lineflock.images.normalization import NormalizedImage, normalize_image
 from lineflock.images.schemas import UploadedImage
 from lineflock.media import get_drawing_directory, write_media_file
 from lineflock.rate_limits import RateLimit
-
-Arguments = TypeVarTuple("Arguments")
-Result = TypeVar("Result")
+from lineflock.threads import run_in_thread
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 UPLOAD_RATE_LIMIT = RateLimit("image uploads", "100 per 10 minutes")
@@ -36,17 +31,6 @@ def create_file_size_error() -> ApiError:
 
 def get_url_prefix(drawing_id: UUID) -> str:
     return f"/drawings/{drawing_id}/images/"
-
-
-def run_in_thread(function: Callable[[*Arguments], Result], *args: *Arguments) -> Result:
-    """Call `function` on a native thread, so that the event loop keeps serving sockets."""
-    # gevent prints the traceback of an exception that leaves a pool thread, so return refusals.
-    result: Result | ApiError = gevent.get_hub().threadpool.apply(
-        wrap_errors((ApiError,), function), args
-    )
-    if isinstance(result, ApiError):
-        raise result
-    return result
 
 
 def check_upload_allowed(user: User, drawing_id: UUID, *, lock: bool = False) -> None:

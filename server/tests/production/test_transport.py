@@ -66,6 +66,18 @@ def test_unparsable_event_is_acknowledged_with_an_error(owner, join_room, data):
     assert get_error(socket.read_acknowledgement()) == (400, "malformed_packet")
 
 
+def test_packets_of_unknown_type_are_ignored_without_a_log_record(
+    server, owner, drawing, join_room
+):
+    socket = join_room(owner)
+
+    socket.websocket.send("49")
+    socket.websocket.send_binary(b"2")
+
+    assert socket.call("drawing:head", {"drawingId": drawing["id"]}) == {"sequenceNumber": 0}
+    assert "handler error" not in server.log_path.read_text()
+
+
 def test_pipelined_events_are_handled_in_order(owner, drawing, join_room):
     socket = join_room(owner)
     operations = [build_add(drawing) for _ in range(50)]
