@@ -6,7 +6,7 @@ import { useStore } from '@/hooks/useStore';
 import type { Palette } from '@/sync/palettes/types';
 
 export type AvailablePalettes = {
-    /** The drawing's default if it is nobody's here, then the user's own, then the starters. */
+    /** The user's own and the starters, after the drawing's default if it is neither. */
     palettes: readonly Palette[];
     /** The copy that is stored with the drawing. */
     defaultPalette: Palette | null;
