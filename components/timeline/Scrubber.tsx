@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
@@ -13,6 +12,10 @@ import { useFormatMessage } from '@/hooks/useFormatMessage';
 
 import AppText from '@/components/controls/AppText';
 import IconButton from '@/components/controls/IconButton';
+import IntegerSlider from '@/components/controls/IntegerSlider';
+
+/** The slider library builds an array of all its steps on each render. */
+const MAX_STEP_COUNT = 1_000;
 
 type ScrubberProps = { playback: Playback };
 
@@ -21,6 +24,8 @@ const Scrubber = ({ playback }: ScrubberProps): ReactElement => {
     const formatMessage = useFormatMessage();
     // A `value` that changes during a drag would pull the native thumb away from the finger.
     const [dragStartPosition, setDragStartPosition] = useState<number | null>(null);
+    const stepCount = Math.min(rowCount, MAX_STEP_COUNT);
+    const rowsPerStep = rowCount / stepCount;
     const caption = formatMessage('timeline.position', { position, rowCount });
 
     return (
@@ -41,21 +46,15 @@ const Scrubber = ({ playback }: ScrubberProps): ReactElement => {
                 >
                     {caption}
                 </AppText>
-                <Slider
-                    aria-label={formatMessage('timeline.scrubber')}
-                    aria-valuetext={caption}
-                    value={dragStartPosition ?? position}
-                    minimumValue={0}
-                    maximumValue={rowCount}
-                    step={1}
-                    tapToSeek
-                    minimumTrackTintColor={colors.link}
-                    maximumTrackTintColor={colors.border}
-                    thumbTintColor={colors.text}
+                <IntegerSlider
+                    label={formatMessage('timeline.scrubber')}
+                    valueText={caption}
+                    value={Math.round((dragStartPosition ?? position) / rowsPerStep)}
+                    minValue={0}
+                    maxValue={stepCount}
                     onSlidingStart={() => setDragStartPosition(position)}
-                    onValueChange={seekPosition}
+                    onValueChange={(step) => seekPosition(Math.round(step * rowsPerStep))}
                     onSlidingComplete={() => setDragStartPosition(null)}
-                    style={styles.slider}
                 />
             </View>
             <IconButton
@@ -88,5 +87,4 @@ const styles = StyleSheet.create({
     playButton: { backgroundColor: colors.accent },
     track: { flex: 1, marginLeft: spacing.md },
     caption: { marginTop: spacing.sm, marginBottom: -spacing.sm },
-    slider: { height: sizes.touchTarget },
 });
