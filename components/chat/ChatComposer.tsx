@@ -1,11 +1,12 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { cleanText, countCodePoints, MAX_CHAT_MESSAGE_LENGTH } from '@/util/textLimits';
 import { colors, radii, sizes, spacing, typography } from '@/util/theme';
 
 import { useLocalChatState } from '@/hooks/chat/useLocalChatState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 
 import AppText from '@/components/controls/AppText';
@@ -17,6 +18,9 @@ const COUNTER_THRESHOLD = 100;
 const MAX_VISIBLE_LINE_COUNT = 4;
 /** Keeps an oversized paste out of the storage value that all persisted queries share. */
 const MAX_SAVED_DRAFT_LENGTH = 10 * MAX_CHAT_MESSAGE_LENGTH;
+
+const getInputHeight = (lineCount: number, fontScale: number): number =>
+    lineCount * typography.body.lineHeight * fontScale + 2 * spacing.md;
 
 type ChatComposerProps = {
     drawingId: string;
@@ -32,6 +36,7 @@ const ChatComposer = ({
     onLayout,
 }: ChatComposerProps): ReactElement => {
     const formatMessage = useFormatMessage();
+    const { fontScale } = useWindowDimensions();
     const [savedDraft, updateSavedDraft] = useLocalChatState(drawingId, 'draft');
     // The query cache notifies asynchronously, which would move the caret of a controlled input.
     const [draft, setDraft] = useState(savedDraft);
@@ -39,6 +44,10 @@ const ChatComposer = ({
     const text = cleanText(draft);
     const remainingCount = MAX_CHAT_MESSAGE_LENGTH - countCodePoints(text);
     const isTooLong = remainingCount < 0;
+    const counterText = formatMessage(isTooLong ? 'textLimit.exceeded' : 'textLimit.remaining', {
+        count: Math.abs(remainingCount),
+    });
+    useAnnouncement(isTooLong ? counterText : null);
 
     const changeDraft = (nextDraft: string): void => {
         setDraft(nextDraft);
@@ -60,12 +69,9 @@ const ChatComposer = ({
             {remainingCount <= COUNTER_THRESHOLD && (
                 <AppText
                     variant="caption"
-                    aria-live="polite"
                     color={isTooLong ? colors.dangerText : colors.secondaryText}
                 >
-                    {formatMessage(isTooLong ? 'textLimit.exceeded' : 'textLimit.remaining', {
-                        count: Math.abs(remainingCount),
-                    })}
+                    {counterText}
                 </AppText>
             )}
             <View style={styles.controls}>
@@ -77,7 +83,11 @@ const ChatComposer = ({
                     value={draft}
                     onChangeText={changeDraft}
                     containerStyle={styles.field}
-                    style={draft === '' ? styles.emptyInput : styles.input}
+                    style={
+                        draft === ''
+                            ? { height: getInputHeight(1, fontScale) }
+                            : { maxHeight: getInputHeight(MAX_VISIBLE_LINE_COUNT, fontScale) }
+                    }
                 />
                 <IconButton
                     icon={SendHorizontal}
@@ -97,8 +107,6 @@ const styles = StyleSheet.create({
     composer: { gap: spacing.sm },
     controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     field: { flex: 1 },
-    emptyInput: { height: sizes.row },
-    input: { maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.md },
     sendButton: {
         width: sizes.largeControl,
         height: sizes.largeControl,

@@ -58,8 +58,12 @@ const MessageRow = ({
                 </View>
                 <Touchable
                     label={formatMessage('chat.message', { username, time, text })}
-                    accessibilityActions={[{ name: 'activate' }]}
+                    accessibilityActions={[
+                        { name: 'activate', label: formatMessage('chat.messageActions') },
+                    ]}
                     onAccessibilityAction={() => onShowActions(message)}
+                    // VoiceOver's double tap does not send `activate`.
+                    onAccessibilityTap={() => onShowActions(message)}
                     onLongPress={handleLongPress}
                     style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}
                 >

@@ -6,6 +6,7 @@ import { spacing } from '@/util/theme';
 
 import { hasErrorCode } from '@/api/errors';
 import type { UnsentMessage } from '@/hooks/chat/useChatOutbox';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 
 import MessageBubble from '@/components/chat/MessageBubble';
@@ -30,12 +31,14 @@ const UnsentMessageRow = ({
     onDelete,
 }: UnsentMessageRowProps): ReactElement => {
     const formatMessage = useFormatMessage();
+    const status = formatMessage(getStatusMessageId(message));
+    useAnnouncement(message.isSending ? null : status);
 
     return (
-        <View aria-live="polite" style={styles.row}>
+        <View style={styles.row}>
             <MessageBubble
                 text={message.request.text}
-                caption={formatMessage(getStatusMessageId(message))}
+                caption={status}
                 variant={message.isSending ? 'sent' : 'failed'}
             />
             {!message.isSending && (

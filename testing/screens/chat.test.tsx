@@ -219,6 +219,14 @@ describe('moderation', () => {
         expect(screen.getByRole('button', { name: 'Chat' })).toBeOnTheScreen();
     });
 
+    it('opens the actions on a VoiceOver double tap', async () => {
+        await openChat([buildMessage(1, 'Hello')]);
+
+        await fireEvent(screen.getByRole('button', { name: /Hello$/ }), 'accessibilityTap');
+
+        expect(screen.getByText('Copy text')).toBeOnTheScreen();
+    });
+
     it('offers only Copy for the user’s own message', async () => {
         const { user } = await openChat([buildMessage(1, 'Mine', ada)]);
 
