@@ -20,11 +20,16 @@ export const createQueueSender = (
     const { drawingId } = stored.location;
     const replacementImageUrls = new Set<string>();
 
+    /** A change set with an image ends the batch: it may be resent, and no edit may overtake it. */
     const getNextOperations = (): QueuedOperation[] => {
         const operations: QueuedOperation[] = [];
         if (stored.getMetadata().pendingCount === 0) return operations;
+        let lastChangeSetId: string | null = null;
         for (const operation of replica.state.queue.values()) {
-            if (operation.syncState === 'pending') operations.push(operation);
+            if (operation.syncState !== 'pending') continue;
+            if (lastChangeSetId !== null && operation.changeSetId !== lastChangeSetId) break;
+            if (getEditRecord(operation.edit)?.imageUrl) lastChangeSetId = operation.changeSetId;
+            operations.push(operation);
             if (operations.length === MAX_BATCH_LENGTH) break;
         }
         return operations;

@@ -1,3 +1,4 @@
+import { updatePathRecord } from '@/engine/document/paths';
 import { ImageUnavailableError } from '@/sync/images/imageFiles';
 import type { DrawingSession } from '@/sync/session/types';
 import type { TestDevice } from '@/sync/testing/testDevice';
@@ -73,15 +74,41 @@ test('an offline copy counts the images that can no longer be downloaded', async
     expect(getPaths(await ben.openDrawing(copy.drawingId))).toMatchObject([{ kind: 'stroke' }]);
 });
 
-test('a queued image is uploaded again when the server has removed its upload', async () => {
-    const world = createTestWorld();
-    const { drawingId, ada, ben, adaSession, benSession } = await world.startSharedDrawing();
-    await world.addImage(ada, adaSession, 'sunset');
-    await ada.setOnline(false);
-    world.server.getDrawing(drawingId).images.clear();
+describe('a queued image whose upload the server has removed', () => {
+    const queueImage = async () => {
+        const world = createTestWorld();
+        const shared = await world.startSharedDrawing();
+        const image = await world.addImage(shared.ada, shared.adaSession, 'sunset');
+        await shared.ada.setOnline(false);
+        world.server.getDrawing(shared.drawingId).images.clear();
+        return { world, ...shared, image };
+    };
 
-    await ada.setOnline(true);
+    test('is uploaded again', async () => {
+        const { ada, ben, adaSession, benSession } = await queueImage();
 
-    expect(await readFirstImage(ben, benSession)).toBe('sunset');
-    expect(getPaths(adaSession)).toEqual(getPaths(benSession));
+        await ada.setOnline(true);
+
+        expect(await readFirstImage(ben, benSession)).toBe('sunset');
+        expect(getPaths(adaSession)).toEqual(getPaths(benSession));
+    });
+
+    test('keeps a later queued update', async () => {
+        const { world, ada, adaSession, benSession, image } = await queueImage();
+        const path = updatePathRecord(image, { z: 7 });
+        world.commitEdits(adaSession, [{ type: 'update', path }]);
+
+        await ada.setOnline(true);
+
+        expect(getPaths(benSession)).toMatchObject([{ z: 7 }]);
+    });
+
+    test('stays deleted after a later queued delete', async () => {
+        const { world, ada, adaSession, benSession, image } = await queueImage();
+        world.commitEdits(adaSession, [{ type: 'delete', pathId: image.id }]);
+
+        await ada.setOnline(true);
+
+        expect(getPaths(benSession)).toEqual([]);
+    });
 });
