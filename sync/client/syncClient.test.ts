@@ -69,6 +69,18 @@ describe('following the log', () => {
         expect(ben.network.getRequests('drawing:head')).toEqual([]);
     });
 
+    test('leaves the room when the drawing closes before the join is acknowledged', async () => {
+        const world = createTestWorld();
+        const ada = await world.addDevice('ada');
+        const drawingId = await world.createOnlineDrawing(ada);
+        ada.conditions.getDelays = ({ kind }) => [kind === 'response' ? 100 : 0];
+
+        (await ada.openDrawing(drawingId)).close();
+        await world.clock.advanceTime(1_000);
+
+        expect([...world.server.sockets].flatMap(({ rooms }) => [...rooms])).toEqual([]);
+    });
+
     test('fetches only what a long-unseen drawing lacks, with progress', async () => {
         const world = createTestWorld();
         const { drawingId, ben, adaSession, benSession } = await world.startSharedDrawing();

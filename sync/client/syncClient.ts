@@ -37,6 +37,7 @@ export const createSyncClient = (
     const { clock, realtime } = context.ports;
     const { drawingId } = stored.location;
     let isOpen = false;
+    let hasRequestedRoom = false;
     let isInRoom = false;
     let isStopped = false;
     /** Nothing is sent or confirmed before the server has recognized the stored position. */
@@ -79,13 +80,15 @@ export const createSyncClient = (
     };
 
     const joinRoom = async (): Promise<void> => {
+        hasRequestedRoom = true;
         catchUpRange = { start: getSequenceNumber(), end: await requestHead('drawing:join') };
         isInRoom = true;
         context.events.onRoomJoin(drawingId);
     };
 
     const leaveRoom = (): void => {
-        if (!isInRoom) return;
+        if (!hasRequestedRoom) return;
+        hasRequestedRoom = false;
         isInRoom = false;
         catchUpRange = null;
         realtime.request('drawing:leave', { drawingId }).catch(ignoreError);
