@@ -15,7 +15,8 @@ export const useImageLimitPaywall = ({ drawingId, status }: DrawingSession): voi
 
     useEffect(() => {
         const offerPro = async (): Promise<void> => {
-            if (await requirePro(IMAGE_LIMIT_CODE)) await library.retryFailedEdits(drawingId);
+            const isPro = await requirePro(IMAGE_LIMIT_CODE);
+            if (isPro) await library.retryFailedEdits(drawingId, IMAGE_LIMIT_CODE);
         };
 
         let previousFailedCount = status.getState().failedCount;

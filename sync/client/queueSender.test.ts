@@ -255,9 +255,22 @@ describe('a rejected operation', () => {
         await world.clock.advanceTime(0);
         world.server.options.getRejection = () => null;
 
-        await ada.library.retryFailedEdits(drawingId);
+        await ada.library.retryFailedEdits(drawingId, 'path_limit_exceeded');
         await world.clock.advanceTime(0);
 
         expect(getPaths(benSession)).toEqual([redPath]);
+    });
+
+    test('is not sent again by the retry of another error code', async () => {
+        const { world, drawingId, ada, adaSession, benSession, original, redPath } =
+            await startRejectingServer();
+        world.commitEdits(adaSession, [{ type: 'update', path: redPath }]);
+        await world.clock.advanceTime(0);
+        world.server.options.getRejection = () => null;
+
+        await ada.library.retryFailedEdits(drawingId, 'image_limit_exceeded');
+        await world.clock.advanceTime(0);
+
+        expect(getPaths(benSession)).toEqual([original]);
     });
 });

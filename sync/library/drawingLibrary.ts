@@ -179,8 +179,8 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
                 replica.discardOperations(replica.getFailedOperations()),
             );
         }),
-        retryFailedEdits: createCommand((drawingId) =>
-            updateQueue(drawingId, (replica) => replica.requeueFailedOperations()),
+        retryFailedEdits: createCommand((drawingId, errorCode) =>
+            updateQueue(drawingId, (replica) => replica.requeueFailedOperations(errorCode)),
         ),
         moveOnline: createCommand((drawingId, { isPro }) =>
             mover.moveOnline(drawingId, isPro ? Infinity : FREE_IMAGE_LIMIT),
@@ -193,6 +193,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
             mover.waitUntilStopped(drawingId).then(resumeOnlineWork).catch(ignoreError);
         }),
         removeUserData: createCommand(async (userId) => {
+            mover.getOriginalsOf(userId).forEach(mover.cancelMove);
             await Promise.all(catalog.getDrawingsOf(userId).map(catalog.removeDrawing));
         }),
     };

@@ -219,6 +219,35 @@ describe('an interrupted move', () => {
         expect(target.images.get(imageUrl!)).toBe('sunset');
     });
 
+    test('keeps the URL of an image after a kill during a slow write', async () => {
+        const world = createTestWorld();
+        const { device, drawingId, session } = await world.startOfflineDrawing([], 'ada');
+        await world.addImage(device, session);
+        device.conditions.getDelays = ({ name }) => [name === 'uploadImage' ? 100 : 0];
+        void device.library.moveOnline(drawingId, FREE);
+        await world.clock.advanceTime(0);
+        device.disk.getDelayMs = () => 1_000;
+        await world.clock.advanceTime(200);
+
+        device.disk.getDelayMs = () => 0;
+        device.restart();
+        await world.clock.advanceTime(200);
+
+        const [targetId] = world.server.drawings.keys();
+        expect(getContent(await device.openDrawing(targetId))).toEqual(
+            world.getServerContent(targetId),
+        );
+    });
+
+    test('is cancelled when its account is deleted', async () => {
+        const { device, session } = await interruptMove();
+        await device.library.setCurrentUser(null);
+
+        await device.library.removeUserData('ada');
+
+        expect(session.status.getState().readOnlyReason).toBeNull();
+    });
+
     test('ends with each path on the server once, after a kill at any write', async () => {
         for (let killIndex = 1, wasKilled = true; wasKilled; killIndex++) {
             const { world, device, drawingId, session } = await createOriginal();
@@ -260,6 +289,20 @@ describe('a cancelled move', () => {
 
         expect(world.server.drawings.size).toBe(0);
         expect(device.getSummaries()).toMatchObject([{ id: drawingId, move: null }]);
+    });
+
+    test('is not started again by a resumption that was still loading the original', async () => {
+        const { world, device, drawingId, session } = await interruptMove();
+        session.close();
+        await world.clock.advanceTime(0);
+        device.disk.getDelayMs = () => 100;
+        await device.setOnline(true);
+
+        void device.library.cancelMoveOnline(drawingId);
+        await world.clock.advanceTime(10_000);
+
+        expect(device.getSummaries()).toMatchObject([{ id: drawingId, mode: 'offline' }]);
+        expect(world.server.drawings.size).toBe(0);
     });
 
     test('rejects the running moveOnline and keeps the original', async () => {

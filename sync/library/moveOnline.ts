@@ -2,7 +2,7 @@ import { ConnectionRequiredError } from '@/sync/connectionRequiredError';
 import type { Catalog } from '@/sync/library/catalog';
 import { type LibraryContext, requireUserId } from '@/sync/library/context';
 import type { LocalDrawing } from '@/sync/library/localDrawing';
-import { createMoveTransfer } from '@/sync/library/moveTransfer';
+import { createMoveTransfer, MoveCancelledError } from '@/sync/library/moveTransfer';
 import { getImageUrls } from '@/sync/library/newDrawing';
 import type { MoveStatus } from '@/sync/library/types';
 import { isFinalError } from '@/sync/protocol/errors';
@@ -21,6 +21,8 @@ export type Mover = {
     moveOnline(drawingId: string, imageLimit: number): Promise<string>;
     /** Resumes the current user's interrupted moves, except those that the server has refused. */
     resumeMoves(): void;
+    /** Returns the offline drawings whose move `userId` has started. */
+    getOriginalsOf(userId: string | null): LocalDrawing[];
     cancelMove(drawing: LocalDrawing): void;
     /** Resolves when no request of the drawing's move is in flight. */
     waitUntilStopped(drawingId: string): Promise<void>;
@@ -43,8 +45,16 @@ export const createMover = (
     const resumeTimer = createTimer(clock, () => resumeMoves());
     const runsByDrawingId = new Map<string, Promise<string>>();
     const errorCodesByDrawingId = new Map<string, string>();
+    /** The drawings whose move was cancelled since their latest run started. */
+    const cancelledDrawingIds = new Set<string>();
+
+    const getOriginalsOf: Mover['getOriginalsOf'] = (userId) =>
+        catalog
+            .getDrawingsOf(null)
+            .filter(({ stored }) => stored.getMetadata().move?.userId === userId);
 
     const cancelMove = ({ stored }: LocalDrawing): void => {
+        cancelledDrawingIds.add(stored.location.drawingId);
         const { move, cancelledTargetIds } = stored.getMetadata();
         if (!move) return;
         // A target that is already on Home is complete, and the user may have edited it.
@@ -88,6 +98,10 @@ export const createMover = (
         const original = await shared.waitForLoadedDrawing();
         checkImageLimit(original, imageLimit);
         await waitForConnection();
+        const { drawingId } = shared.session;
+        if (cancelledDrawingIds.has(drawingId)) {
+            throw new MoveCancelledError(`The move of drawing ${drawingId} was cancelled`);
+        }
 
         const move = beginMove(original);
         const transfer = createMoveTransfer(context, catalog, original.drawing, move);
@@ -118,6 +132,7 @@ export const createMover = (
 
         const run = sessions.runWithSession(drawingId, (shared) => runMove(shared, imageLimit));
         runsByDrawingId.set(drawingId, run);
+        cancelledDrawingIds.delete(drawingId);
         errorCodesByDrawingId.delete(drawingId);
         reportStatusChange(drawingId);
         try {
@@ -134,10 +149,9 @@ export const createMover = (
 
     const resumeMoves = (): void => {
         if (!realtime.status.getState().isConnected) return;
-        catalog.getDrawingsOf(null).forEach(({ stored }) => {
+        getOriginalsOf(context.getUserId()).forEach(({ stored }) => {
             const { drawingId } = stored.location;
-            const isOwnMove = stored.getMetadata().move?.userId === context.getUserId();
-            if (isOwnMove && !errorCodesByDrawingId.has(drawingId)) {
+            if (!errorCodesByDrawingId.has(drawingId)) {
                 moveOnline(drawingId, Infinity).catch(ignoreError);
             }
         });
@@ -146,6 +160,7 @@ export const createMover = (
     return {
         moveOnline,
         resumeMoves,
+        getOriginalsOf,
         cancelMove,
         waitUntilStopped: async (drawingId) => {
             await runsByDrawingId.get(drawingId)?.catch(ignoreError);

@@ -67,6 +67,8 @@ export const createMoveTransfer = (
         for (const fileName of getImageUrls(batchPaths)) {
             if (!getMove().imageUrls[fileName]) await uploadImage(fileName);
         }
+        // A committed path's `imageUrl` never changes, so a restart must find the same URLs.
+        await stored.flush();
 
         // An operation takes its path's id, so sending it again after a restart changes nothing.
         const operations = batchPaths.map((path) => ({

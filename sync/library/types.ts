@@ -96,8 +96,8 @@ export type DrawingLibrary = {
     saveOfflineCopy(drawingId: string): Promise<OfflineCopy>;
     /** Withdraws the `copyOffer`. A drawing that the user has lost access to leaves the device. */
     discardFailedEdits(drawingId: string): Promise<void>;
-    /** Queues the failed edits again, for example after a purchase has lifted a limit. */
-    retryFailedEdits(drawingId: string): Promise<void>;
+    /** Queues the edits that failed with `errorCode` again, as after a purchase lifts a limit. */
+    retryFailedEdits(drawingId: string, errorCode: string): Promise<void>;
     /** Starts or resumes Move online, and resolves with the online drawing's id. */
     moveOnline(drawingId: string, plan: { isPro: boolean }): Promise<string>;
     cancelMoveOnline(drawingId: string): Promise<void>;

@@ -32,7 +32,7 @@ export type Replica = {
     failOperations(getErrorCode: (operation: QueuedOperation) => string | undefined): void;
     getFailedOperations(): QueuedOperation[];
     discardOperations(operations: readonly QueuedOperation[]): void;
-    requeueFailedOperations(): void;
+    requeueFailedOperations(errorCode: string): void;
     replaceImageUrl(oldUrl: string, newUrl: string): void;
 };
 
@@ -134,12 +134,14 @@ export const loadReplica = async (
                     .filter(({ id }) => state.queue.has(id))
                     .map(({ id }) => ({ type: 'discard', id })),
             ),
-        requeueFailedOperations: () =>
+        requeueFailedOperations: (errorCode) =>
             recordEntries(
-                getFailedOperations().flatMap((operation) => [
-                    { type: 'discard', id: operation.id },
-                    createEnqueueEntry({ ...operation, id: generateId() }),
-                ]),
+                getFailedOperations()
+                    .filter((operation) => operation.errorCode === errorCode)
+                    .flatMap((operation) => [
+                        { type: 'discard', id: operation.id },
+                        createEnqueueEntry({ ...operation, id: generateId() }),
+                    ]),
             ),
         replaceImageUrl: (oldUrl, newUrl) =>
             recordEntries(
