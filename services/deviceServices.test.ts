@@ -43,9 +43,7 @@ it('shares a file with the SVG type of both platforms', async () => {
 });
 
 it('shares text through the share sheet', async () => {
-    const share = jest
-        .spyOn(Share, 'share')
-        .mockResolvedValue({ action: 'sharedAction', activityType: null });
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
     await services.sharing.shareText('lineflock://join/K7M2QX');
 

@@ -1,5 +1,6 @@
 // Removes what Node has and Hermes lacks, so that code which needs it fails in tests too.
 Reflect.deleteProperty(globalThis, 'crypto');
+Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
 
 for (const name of [
     'DisplayNames',

@@ -19,8 +19,8 @@ export const messages = {
 export type MessageId = keyof typeof messages;
 
 declare global {
-    // eslint-disable-next-line @typescript-eslint/no-namespace -- react-intl's hook for typed ids
     namespace FormatjsIntl {
+        // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- It must merge.
         interface Message {
             ids: MessageId;
         }

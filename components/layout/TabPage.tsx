@@ -121,7 +121,9 @@ const TabPage = <Item,>({
                 }
                 {...listProps}
             />
-            <Animated.View style={[styles.fade, { top: 0, height: contentTop }, fadeStyle]}>
+            <Animated.View
+                style={[styles.fade, { top: 0, height: contentTop + spacing.md }, fadeStyle]}
+            >
                 <LinearGradient
                     colors={[colors.screen, colors.screenTransparent]}
                     locations={[0.7, 1]}

@@ -1,10 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
 
 import { buildMember } from '@/testing/builders';
 import { createErrorHandler } from '@/testing/fakeHttpServer';
 import { pressButton } from '@/testing/queries';
-import { renderApp, startApp } from '@/testing/renderApp';
+import { renderApp } from '@/testing/renderApp';
 
 const member = buildMember();
 
@@ -28,19 +27,18 @@ it('leads from an unknown link to Home', async () => {
     expect(await screen.findByText('No drawings yet')).toBeOnTheScreen();
 });
 
-it('recovers from a render error', async () => {
+it('leads from a screen that keeps failing back to Home and its drawings', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    let isBroken = true;
-    const UnstablePage = () => {
-        if (isBroken) throw new Error('Render failed');
-        return <Text>Recovered</Text>;
-    };
-    await (await startApp()).renderElement(<UnstablePage />);
+    const app = await renderApp();
+    await app.addOfflineDrawing('Sketch');
+    jest.spyOn(app.library, 'openDrawing').mockImplementation(() => {
+        throw new Error('Canvas failed');
+    });
 
-    isBroken = false;
+    await pressButton(/^Sketch/);
     await pressButton('Back to Lineflock');
 
-    expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('More for Sketch')).toBeOnTheScreen();
     consoleError.mockRestore();
 });
 
