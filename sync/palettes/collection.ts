@@ -7,7 +7,7 @@ import {
 } from '@/sync/palettes/paletteStorage';
 import type { PaletteRecord } from '@/sync/palettes/types';
 import type { KeyValueStorage } from '@/sync/ports';
-import { ignoreError } from '@/sync/scheduling/tasks';
+import { createTaskQueue } from '@/sync/scheduling/tasks';
 
 export type LoadedRecords = Readonly<{
     userId: string | null;
@@ -44,13 +44,7 @@ const adoptGuestRecords = async (
 
 export const createPaletteCollection = (storage: KeyValueStorage): PaletteCollection => {
     const loaded = createStore<LoadedRecords | null>(null);
-    let lastTask: Promise<unknown> = Promise.resolve();
-
-    const enqueueTask = <Result>(runTask: () => Promise<Result>): Promise<Result> => {
-        const task = lastTask.then(runTask);
-        lastTask = task.catch(ignoreError);
-        return task;
-    };
+    const enqueueTask = createTaskQueue();
 
     const getRecords = async (userId: string | null): Promise<LoadedRecords['records']> => {
         const cached = loaded.getState();

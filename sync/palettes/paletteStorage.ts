@@ -1,21 +1,14 @@
 import type { PaletteRecord } from '@/sync/palettes/types';
 import type { KeyValueStorage } from '@/sync/ports';
+import { readOptionalRows, removeRows } from '@/sync/storage/rows';
 
 const FORMAT_VERSION = 1;
 const GUEST_SCOPE = 'guest';
-const MAX_KEYS_PER_CALL = 400;
 
 const getKeyPrefix = (userId: string | null): string => `palettes/${userId ?? GUEST_SCOPE}/`;
 
-const getKeyBatches = async (
-    storage: KeyValueStorage,
-    userId: string | null,
-): Promise<string[][]> => {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
-    return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
-        keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-    );
-};
+const listKeys = async (storage: KeyValueStorage, userId: string | null): Promise<string[]> =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
 
 const decodeRow = (row: string | null): PaletteRecord | null => {
     try {
@@ -32,11 +25,9 @@ export const readRecords = async (
     userId: string | null,
 ): Promise<Map<string, PaletteRecord>> => {
     const records = new Map<string, PaletteRecord>();
-    for (const keys of await getKeyBatches(storage, userId)) {
-        for (const row of Object.values(await storage.getMany(keys))) {
-            const record = decodeRow(row);
-            if (record) records.set(record.id, record);
-        }
+    for (const row of await readOptionalRows(storage, await listKeys(storage, userId))) {
+        const record = decodeRow(row);
+        if (record) records.set(record.id, record);
     }
     return records;
 };
@@ -56,6 +47,5 @@ export const removeRecord = (
     paletteId: string,
 ): Promise<void> => storage.removeMany([getKeyPrefix(userId) + paletteId]);
 
-export const removeAllRecords = async (storage: KeyValueStorage, userId: string): Promise<void> => {
-    for (const keys of await getKeyBatches(storage, userId)) await storage.removeMany(keys);
-};
+export const removeAllRecords = async (storage: KeyValueStorage, userId: string): Promise<void> =>
+    removeRows(storage, await listKeys(storage, userId));

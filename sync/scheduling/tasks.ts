@@ -3,21 +3,32 @@ import type { ReadonlyStore } from '@/engine/store';
 /** The rejection handler of work whose failure is reported elsewhere or is repaired later. */
 export const ignoreError = (): void => {};
 
+export type TaskQueue = <Result>(runTask: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export const createTaskQueue = (): TaskQueue => {
+    let lastTask: Promise<unknown> = Promise.resolve();
+
+    return (runTask) => {
+        const task = lastTask.then(runTask);
+        lastTask = task.catch(ignoreError);
+        return task;
+    };
+};
+
 /**
  * Returns a function that runs `runTask` after any run in progress. Calls that arrive before the
  * next run starts share that run and its result.
  */
 export const coalesceTask = (runTask: () => Promise<void>): (() => Promise<void>) => {
-    let lastRun: Promise<void> = Promise.resolve();
+    const enqueueRun = createTaskQueue();
     let nextRun: Promise<void> | null = null;
 
     return () => {
-        if (nextRun) return nextRun;
-        nextRun = lastRun.then(() => {
+        nextRun ??= enqueueRun(() => {
             nextRun = null;
             return runTask();
         });
-        lastRun = nextRun.catch(ignoreError);
         return nextRun;
     };
 };

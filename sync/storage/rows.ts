@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/sync/ports';
-import { ignoreError } from '@/sync/scheduling/tasks';
+import { createTaskQueue } from '@/sync/scheduling/tasks';
 
 /**
  * Android cannot read a row of about 2 MB, so a value stays under 256 KB. Rows are filled to this
@@ -13,13 +13,7 @@ const MAX_LENGTH_PER_CALL = 1_000_000;
 
 /** Concurrent calls to async-storage have no order. The returned storage runs writes in call order. */
 export const serializeWrites = (storage: KeyValueStorage): KeyValueStorage => {
-    let lastWrite: Promise<void> = Promise.resolve();
-
-    const enqueueWrite = (startWrite: () => Promise<void>): Promise<void> => {
-        const write = lastWrite.then(startWrite);
-        lastWrite = write.catch(ignoreError);
-        return write;
-    };
+    const enqueueWrite = createTaskQueue();
 
     return {
         getMany: (keys) => storage.getMany(keys),
