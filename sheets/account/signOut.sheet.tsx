@@ -9,6 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
 import { useStore } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
+import { ConnectionRequiredError } from '@/sync/connectionRequiredError';
 
 import AppText from '@/components/controls/AppText';
 import TextButton from '@/components/controls/TextButton';
@@ -27,9 +28,18 @@ const SignOutSheet = (): ReactElement => {
         .map(({ id }) => id);
     const hasUnsyncedEdits = unsyncedIds.length > 0;
 
+    const saveCopy = async (drawingId: string): Promise<void> => {
+        try {
+            await offlineCopy.mutateAsync(drawingId);
+        } catch (error) {
+            // A drawing that was never downloaded has only queued settings, and no edits to copy.
+            if (!(error instanceof ConnectionRequiredError)) throw error;
+        }
+    };
+
     const handleSignOut = async (drawingIdsToCopy: string[]): Promise<void> => {
         try {
-            for (const drawingId of drawingIdsToCopy) await offlineCopy.mutateAsync(drawingId);
+            for (const drawingId of drawingIdsToCopy) await saveCopy(drawingId);
             await closeSheet();
             await signOut.mutateAsync();
         } catch (error) {

@@ -93,6 +93,18 @@ describe('signing out', () => {
             { title: 'Unsynced', mode: 'offline' },
         ]);
     });
+
+    it('skips the copy of a renamed drawing that it cannot download', async () => {
+        const app = await renderAccount();
+        const { id } = await app.addOnlineDrawing({ sequenceNumber: 1 });
+        await act(() => app.library.renameDrawing(id, 'Renamed'));
+        await act(() => app.realtime.setConnected(false, 1));
+
+        await pressButton('Sign out');
+        await pressButton('Save offline copies and sign out');
+
+        expect(await findGuestState()).toBeOnTheScreen();
+    });
 });
 
 describe('deleting the account', () => {
