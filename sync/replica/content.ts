@@ -87,23 +87,32 @@ export const openContent = (
         await slicer.yieldIfDue();
     };
 
-    const loadChunks = async (descriptors: readonly ChunkDescriptor[]): Promise<void> => {
-        const candidates = descriptors
-            .map((descriptor) => ({
-                descriptor,
-                screenDistance: view ? getDistance(view, descriptor) * view.zoom : 0,
-            }))
-            .sort((first, second) => first.screenDistance - second.screenDistance);
+    const getScreenDistance = (bounds: Bounds): number =>
+        view ? getDistance(view, bounds) * view.zoom : 0;
 
-        for (const [index, { descriptor, screenDistance }] of candidates.entries()) {
-            if (phase === 'loading' && screenDistance > FIRST_VIEWPORT_RADIUS) {
-                phase = 'partial';
-                onProgress();
-            }
+    const isInFirstViewport = (bounds: Bounds): boolean =>
+        getScreenDistance(bounds) <= FIRST_VIEWPORT_RADIUS;
+
+    const loadChunks = async (descriptors: readonly ChunkDescriptor[]): Promise<void> => {
+        let loadedCount = 0;
+        const loadChunk = async (descriptor: ChunkDescriptor): Promise<void> => {
             const chunk = await readChunk(ports, stored, descriptor);
             snapshot.addChunk(chunk);
-            await showChunk(chunk, (index + 1) / descriptors.length);
-        }
+            loadedCount += 1;
+            await showChunk(chunk, loadedCount / descriptors.length);
+        };
+
+        for (const descriptor of descriptors.filter(isInFirstViewport)) await loadChunk(descriptor);
+        if (loadedCount === descriptors.length) return;
+        phase = 'partial';
+        onProgress();
+        // Subscribers get the first viewport before the rest is sorted.
+        await slicer.yieldIfDue();
+
+        const remainingDescriptors = descriptors
+            .filter((descriptor) => !isInFirstViewport(descriptor))
+            .sort((first, second) => getScreenDistance(first) - getScreenDistance(second));
+        for (const descriptor of remainingDescriptors) await loadChunk(descriptor);
     };
 
     /** A download is ordered by path id, and the spatial index is built faster area by area. */
