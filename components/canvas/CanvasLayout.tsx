@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -12,6 +10,7 @@ import { usePreference } from '@/hooks/usePreference';
 import { TOOLBAR_WIDTH } from '@/components/canvas/dock/Toolbar';
 import CanvasPills from '@/components/canvas/status/CanvasPills';
 import CanvasSurface from '@/components/canvas/surface/CanvasSurface';
+import DarkStatusBar from '@/components/layout/DarkStatusBar';
 
 /** The dock's height with the pen's options, which applies until it has been measured. */
 const ESTIMATED_BOTTOM_BAR_HEIGHT = 2 * sizes.tabBar + sizes.header;
@@ -26,7 +25,6 @@ type CanvasLayoutProps = {
 
 /** The drawing surface, edge to edge, under the floating bars. */
 const CanvasLayout = ({ canvas, topBar, bottomBar, children }: CanvasLayoutProps): ReactElement => {
-    const isFocused = useIsFocused();
     const [isStylusOnly] = usePreference('isStylusOnly');
     const { top, bottom, left, right } = useBarInsets();
     const [bottomBarHeight, setBottomBarHeight] = useState<number>(ESTIMATED_BOTTOM_BAR_HEIGHT);
@@ -46,7 +44,7 @@ const CanvasLayout = ({ canvas, topBar, bottomBar, children }: CanvasLayoutProps
 
     return (
         <View style={styles.page}>
-            {isFocused && <StatusBar style="dark" />}
+            <DarkStatusBar />
             <CanvasSurface {...canvas} insets={insets} isStylusOnly={isStylusOnly}>
                 {children}
             </CanvasSurface>
