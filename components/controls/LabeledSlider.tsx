@@ -1,10 +1,10 @@
-import Slider from '@react-native-community/slider';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/util/theme';
+import { colors, MAX_BAR_FONT_SCALE, radii, spacing } from '@/util/theme';
 
 import AppText from '@/components/controls/AppText';
+import IntegerSlider from '@/components/controls/IntegerSlider';
 
 const BUBBLE_SIZE = 112;
 
@@ -64,21 +64,15 @@ const LabeledSlider = ({
                     {valueText}
                 </AppText>
             </View>
-            <Slider
-                aria-label={label}
-                aria-valuetext={valueText}
+            <IntegerSlider
+                label={label}
+                valueText={valueText}
                 value={value}
-                minimumValue={minValue}
-                maximumValue={maxValue}
-                step={1}
-                tapToSeek
-                minimumTrackTintColor={colors.link}
-                maximumTrackTintColor={colors.border}
-                thumbTintColor={colors.text}
+                minValue={minValue}
+                maxValue={maxValue}
                 onSlidingStart={handleSlidingStart}
                 onValueChange={handleValueChange}
                 onSlidingComplete={handleSlidingComplete}
-                style={styles.slider}
             />
             {draggedValue !== null && (
                 <View style={styles.bubble}>{renderPreview(draggedValue)}</View>
@@ -97,7 +91,6 @@ const styles = StyleSheet.create({
         marginTop: spacing.sm,
         marginBottom: -spacing.sm,
     },
-    slider: { height: sizes.touchTarget },
     bubble: {
         position: 'absolute',
         top: -BUBBLE_SIZE - spacing.sm,

@@ -28,7 +28,9 @@ describe('pen', () => {
     it('applies a slider step that a screen reader makes without a drag', async () => {
         const canvas = await renderOfflineCanvas();
 
-        await fireEvent(screen.getByLabelText('Width'), 'valueChange', 5);
+        await fireEvent(screen.getByRole('adjustable', { name: 'Width' }), 'accessibilityAction', {
+            nativeEvent: { actionName: 'increment' },
+        });
 
         expect(canvas.editor.state.getState().style.strokeWidth).toBe(5);
     });
