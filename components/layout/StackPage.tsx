@@ -1,12 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '@/util/navigation';
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '@/util/theme';
 
 import { useBarInsets } from '@/hooks/useBarInsets';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
+import { useKeyboardInset } from '@/hooks/useKeyboardInset';
 
 import AppText from '@/components/controls/AppText';
 import IconButton from '@/components/controls/IconButton';
@@ -34,14 +35,16 @@ const StackPage = ({
 }: StackPageProps): ReactElement => {
     const formatMessage = useFormatMessage();
     const { top, bottom, left, right } = useBarInsets();
+    const keyboardInset = useKeyboardInset();
     const contentInset = { paddingBottom: footer ? spacing.sm : bottom };
 
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            // The keyboard covers the bottom safe area, which the content already clears.
-            keyboardVerticalOffset={sizes.edge - bottom}
-            style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+        <View
+            style={[
+                styles.page,
+                { paddingTop: top, paddingLeft: left, paddingRight: right },
+                { paddingBottom: keyboardInset },
+            ]}
         >
             <View style={styles.header}>
                 <IconButton
@@ -75,7 +78,7 @@ const StackPage = ({
                     {footer}
                 </View>
             )}
-        </KeyboardAvoidingView>
+        </View>
     );
 };
 
