@@ -5,6 +5,7 @@ import { parseSignInCode } from '@/util/inputRules';
 import { spacing, typography } from '@/util/theme';
 
 import { useVerifySignInCode, type Verification } from '@/hooks/mutations/useVerifySignInCode';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useFieldForm } from '@/hooks/useFieldForm';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 
@@ -25,6 +26,7 @@ const CodeStep = ({ email, onVerified, onBack }: CodeStepProps): ReactElement =>
         parseText: parseSignInCode,
         onSubmit: (code) => verification.mutateAsync(code, { onSuccess: onVerified }),
     });
+    useAndroidBack(onBack);
 
     const handleChangeText = (text: string): void => {
         const { value, errorId } = parseSignInCode(text);

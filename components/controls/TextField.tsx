@@ -11,6 +11,8 @@ import {
 
 import { colors, radii, sizes, spacing, typography } from '@/util/theme';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import AppText from '@/components/controls/AppText';
 
 export type TextFieldProps = TextInputProps & {
@@ -41,6 +43,7 @@ const TextField = ({
     ...inputProps
 }: TextFieldProps): ReactElement => {
     const [isFocused, setIsFocused] = useState(false);
+    useAnnouncement(error);
 
     return (
         <View style={[styles.container, containerStyle]}>
@@ -78,7 +81,6 @@ const TextField = ({
                 <AppText
                     variant="caption"
                     role="alert"
-                    aria-live="polite"
                     color={colors.dangerText}
                     style={styles.note}
                 >

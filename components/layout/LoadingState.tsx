@@ -23,7 +23,13 @@ const LoadingState = ({ message, fraction }: LoadingStateProps): ReactElement =>
     return (
         <View style={styles.container}>
             {fraction === undefined ? (
-                <ActivityIndicator size="large" color={colors.link} aria-label={label} />
+                // Unlike `View`, this component does not translate `aria-label`.
+                <ActivityIndicator
+                    accessible
+                    size="large"
+                    color={colors.link}
+                    accessibilityLabel={label}
+                />
             ) : (
                 <ProgressBar label={label} fraction={fraction} />
             )}
