@@ -17,6 +17,12 @@ describe('release', () => {
         expect(extra).toEqual({ apiUrl: 'https://api.example.com' });
     });
 
+    it('leaves the development link scheme to the development variant', () => {
+        const { plugins } = createConfigWith({ API_URL: 'https://api.example.com' });
+
+        expect(plugins).toContainEqual(['expo-dev-client', { addGeneratedScheme: false }]);
+    });
+
     it.each(['', 'api.example.com', 'http://api.example.com', 'https://example.com/api'])(
         'refuses the API_URL %p',
         (apiUrl) => {

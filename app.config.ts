@@ -22,7 +22,12 @@ const createReleaseConfig = (config: ExpoConfig): ExpoConfig => {
                 'For a development build, set APP_VARIANT=development.',
         );
     }
-    return { ...config, extra: { ...config.extra, apiUrl: apiUrl.origin } };
+    return {
+        ...config,
+        // Otherwise the release also claims the link in the development server's QR code.
+        plugins: [...(config.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
+        extra: { ...config.extra, apiUrl: apiUrl.origin },
+    };
 };
 
 const createConfig = ({ config }: ConfigContext): ExpoConfig =>
