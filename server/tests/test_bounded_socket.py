@@ -26,6 +26,21 @@ def test_nothing_is_read_while_an_event_is_handled(socket_pair):
     assert reader.get() == b"next event"
 
 
+def test_nothing_is_read_between_two_buffered_events(socket_pair):
+    server_socket, client_socket = socket_pair
+    bounded_socket = BoundedSocket(server_socket)
+    client_socket.sendall(b"next event")
+    with bounded_socket.throttle_event():
+        reader = gevent.spawn(bounded_socket.recv, 4096)
+        gevent.idle()
+
+    with bounded_socket.throttle_event():
+        gevent.idle()
+        assert not reader.ready()
+
+    assert reader.get() == b"next event"
+
+
 def test_events_past_the_rate_yield_to_other_greenlets(socket_pair, monkeypatch):
     monkeypatch.setattr(transport, "EVENTS_PER_SECOND", 1)
     bounded_socket = BoundedSocket(socket_pair[0])

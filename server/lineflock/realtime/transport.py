@@ -57,7 +57,9 @@ class BoundedSocket:
         """Read up to `READ_BYTES`, once the events received so far have been handled."""
         # gevent's `recv` does not yield while data is available.
         gevent.sleep(0)
-        self._can_read.wait()
+        # `wait` also returns when the next buffered event has already cleared the flag again.
+        while not self._can_read.is_set():
+            self._can_read.wait()
         data = self._socket.recv(READ_BYTES)
         self._unhandled_byte_count += len(data)
         if self._unhandled_byte_count > self._unhandled_byte_limit:
