@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -46,6 +47,8 @@ def format_timestamp(value: datetime) -> str:
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1000, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC)),
+    # PostgreSQL cannot parse an offset beyond 15:59, which ISO 8601 allows.
+    AfterValidator(lambda value: value.astimezone(UTC)),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -61,6 +61,14 @@ def test_server_time_increases_when_the_clock_goes_back(drawing, socket, monkeyp
     assert results[0]["serverTime"] < results[1]["serverTime"] < results[2]["serverTime"]
 
 
+def test_client_time_with_any_offset_is_logged_in_utc(owner, drawing, socket):
+    socket.call("op", {**build_add(drawing), "clientTime": "2026-03-04T23:30:00+23:00"})
+
+    assert [item["clientTime"] for item in get_log(owner, drawing)] == [
+        "2026-03-04T00:30:00.000000Z"
+    ]
+
+
 def test_repeated_id_gets_its_first_result(drawing, socket):
     operation = build_add(drawing)
     first_result = socket.call("op", operation)
