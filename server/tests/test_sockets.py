@@ -2,6 +2,8 @@ import pytest
 from sqlalchemy import update
 
 from lineflock.database import db
+from lineflock.drawings import events
+from lineflock.drawings.access import load_drawing
 from lineflock.drawings.models import Participant, ParticipantStatus
 from lineflock.realtime.connections import get_connections
 from lineflock.realtime.revalidation import revalidate_connections
@@ -15,6 +17,13 @@ HEAD_EVENTS = ["drawing:join", "drawing:head"]
 @pytest.fixture
 def results(owner, drawing):
     return owner.connect().call("op", [build_add(drawing), build_add(drawing)])
+
+
+def remove_participants(app):
+    """Commit the removal without telling any socket."""
+    with app.app_context():
+        db.session.execute(update(Participant).values(status=ParticipantStatus.REMOVED))
+        db.session.commit()
 
 
 @pytest.mark.parametrize("auth", [None, {}, {"token": 1}, {"token": "a.b.c"}, {"token": "\ud800"}])
@@ -36,6 +45,24 @@ def test_reserved_or_non_text_event_name_is_refused(owner, event_name):
 @pytest.mark.parametrize("event_name", [*HEAD_EVENTS, "drawing:leave"])
 def test_acknowledgement_has_the_head_sequence_number(owner, drawing, event_name):
     assert owner.connect().call(event_name, {"drawingId": drawing["id"]}) == {"sequenceNumber": 2}
+
+
+def test_join_does_not_wait_for_a_long_transaction(app, editor, drawing):
+    socket = editor.connect()
+
+    with app.app_context():
+        load_drawing(drawing["id"], lock=True)
+        acknowledgement = socket.call("drawing:join", {"drawingId": drawing["id"]})
+
+    assert acknowledgement == {"sequenceNumber": 0}
+
+
+def test_removal_during_a_join_kicks_the_socket(app, editor, drawing, monkeypatch):
+    monkeypatch.setattr(events, "check_log_contains", lambda *_: remove_participants(app))
+
+    socket = editor.connect(drawing)
+
+    assert socket.get_events("kicked") == [{"drawingId": drawing["id"], "reason": "removed"}]
 
 
 def test_leaving_the_room_stops_broadcasts(owner, drawing):
@@ -70,10 +97,9 @@ def test_operation_lost_in_a_restore_is_reported(owner, drawing, event_name, seq
 
 def test_periodic_revalidation_kicks_without_a_notification(app, editor, drawing):
     socket = editor.connect(drawing)
-    with app.app_context():
-        db.session.execute(update(Participant).values(status=ParticipantStatus.REMOVED))
-        db.session.commit()
+    remove_participants(app)
 
+    with app.app_context():
         revalidate_connections(list(get_connections().values()))
 
     assert socket.get_events("kicked") == [{"drawingId": drawing["id"], "reason": "removed"}]
