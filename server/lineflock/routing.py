@@ -72,4 +72,5 @@ def create_empty_response() -> Response:
 
 
 def create_json_response(json_text: str | bytes) -> Response:
-    return Response(json_text, mimetype="application/json")
+    """Keep the body out of the phone's HTTP cache, which all of its accounts share."""
+    return Response(json_text, mimetype="application/json", headers={"Cache-Control": "no-store"})

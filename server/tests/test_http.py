@@ -37,6 +37,10 @@ def test_unusable_body_is_a_validation_error(owner, body):
     assert get_error(response) == (422, "validation_failed")
 
 
+def test_json_response_is_not_cacheable(owner):
+    assert owner.get("/me").headers.get("Cache-Control") == "no-store"
+
+
 def test_oversized_body_is_refused(owner):
     assert owner.post("/drawings", json={"title": "x" * 100_000}).status_code == 413
 
