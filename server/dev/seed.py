@@ -21,7 +21,7 @@ from lineflock.database import commit_transaction, db, get_current_time
 from lineflock.drawings.models import Drawing, Visibility
 from lineflock.drawings.schemas import CreateDrawingRequest, UpdateDrawingRequest
 from lineflock.drawings.services import create_drawing, update_drawing
-from lineflock.operations.log_writer import append_operations
+from lineflock.operations.log_writer import LogWriter
 from lineflock.operations.schemas import AnyOperation, parse_operation
 from lineflock.participants.schemas import JoinRequest
 from lineflock.participants.services import join_drawing
@@ -103,6 +103,13 @@ def publish_sketch(sketch: Sketch, authors: Sequence[User]) -> Drawing:
         append_operations(drawing, authors[gesture.author_index], build_adds(drawing, payloads))
     refresh_thumbnail(drawing.id)
     return drawing
+
+
+def append_operations(drawing: Drawing, user: User, operations: Sequence[AnyOperation]) -> None:
+    writer = LogWriter(drawing, operations)
+    for operation in operations:
+        writer.append(user, operation)
+    writer.write_rows()
 
 
 def build_adds(drawing: Drawing, payloads: Sequence[object]) -> list[AnyOperation]:

@@ -164,11 +164,3 @@ class LogWriter:
         layers = [self._get_layer(layer_id) for layer_id in order.layer_ids]
         for index, layer in enumerate(layers):
             layer.index = index
-
-
-def append_operations(drawing: Drawing, user: User, operations: Sequence[AnyOperation]) -> None:
-    """Append all `operations` to a locked `drawing`, or raise the first `ApiError`."""
-    writer = LogWriter(drawing, operations)
-    for operation in operations:
-        writer.append(user, operation)
-    writer.flush()
