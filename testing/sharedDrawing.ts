@@ -32,6 +32,7 @@ export const buildParticipant = (
     role: 'editor',
     status: 'active',
     removed: overrides.status === 'removed',
+    isAccountDeleted: false,
     joinedAt: createdAt,
     ...overrides,
 });

@@ -70,6 +70,12 @@ def test_messages_in_joined_drawings_are_deleted(owner, editor, drawing):
     assert fetch_message_texts(owner, drawing) == ["From the owner"]
 
 
+def test_deleted_account_is_an_anonymous_former_participant(owner, editor, drawing):
+    editor.delete("/me")
+    _, former = owner.get_items(f"/drawings/{drawing['id']}/participants", includeFormer="true")
+    assert (former["username"], former["isAccountDeleted"]) == ("Deleted user", True)
+
+
 def test_only_active_participants_free_a_slot(owner, editor, viewer, drawing):
     viewer.delete(f"/drawings/{drawing['id']}/participants/{viewer.id}")
     viewer.delete("/me")

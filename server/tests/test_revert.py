@@ -61,6 +61,13 @@ def test_revert_works_on_someone_who_has_left(owner, editor, drawing, revert_mem
     assert fetch_paths(owner, drawing) == {}
 
 
+def test_revert_works_on_a_deleted_account(owner, editor, drawing, revert_member):
+    commit_operations(editor, build_add(drawing))
+    editor.delete("/me")
+    revert_member(editor)
+    assert fetch_paths(owner, drawing) == {}
+
+
 def test_owner_cannot_be_reverted(owner, revert_member):
     assert get_error(revert_member(owner)) == (409, "owner_is_permanent")
 

@@ -29,7 +29,7 @@ const OwnerActionRows = ({ participant }: OwnerActionRowsProps): ReactElement =>
     const [savedRole, setSavedRole] = useState(participant.role);
 
     const { username } = participant;
-    const isRemoved = participant.status === 'removed';
+    const isRemoved = participant.status === 'removed' || participant.isAccountDeleted;
     const displayedRole = update.isPending ? update.variables.role : savedRole;
 
     const handleViewOnlyChange = (isViewOnly: boolean): void =>

@@ -13,17 +13,19 @@ type ParticipantActionsSheetProps = {
 };
 
 const ParticipantActionsSheet = ({ participant }: ParticipantActionsSheetProps): ReactElement => {
-    const { drawingId, userId, username } = participant;
+    const { drawingId, userId, username, isAccountDeleted } = participant;
     const isOwner = useDrawingSummary(drawingId)?.role === 'owner';
 
     return (
         <SheetFrame title={username}>
             {isOwner && <OwnerActionRows participant={participant} />}
-            <ReportAndBlockRows
-                subject={{ subjectType: 'user', subjectId: userId, drawingId }}
-                subjectName={username}
-                user={{ userId, username }}
-            />
+            {!isAccountDeleted && (
+                <ReportAndBlockRows
+                    subject={{ subjectType: 'user', subjectId: userId, drawingId }}
+                    subjectName={username}
+                    user={{ userId, username }}
+                />
+            )}
         </SheetFrame>
     );
 };

@@ -184,6 +184,16 @@ describe('participants', () => {
         expect(screen.queryByText('Remove')).toBeNull();
     });
 
+    it('offer only the revert for a deleted account', async () => {
+        const overrides = { username: 'Deleted user', isAccountDeleted: true };
+        await renderFormerParticipants([buildParticipant(bo, { status: 'left', ...overrides })]);
+
+        await pressButton('Deleted user');
+
+        expect(screen.getByText('Undo their changes')).toBeOnTheScreen();
+        expect(screen.queryByText(/^(Block|Report)/)).toBeNull();
+    });
+
     it('reveal a long list of former participants in pages', async () => {
         await renderFormerParticipants(
             Array.from({ length: 25 }, () => buildParticipant(buildMember(), { status: 'left' })),

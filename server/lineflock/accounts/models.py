@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from lineflock.database import Base, get_current_time
 
 CODE_LIFETIME_MINUTES = 10
+DELETED_USERNAME = "Deleted user"
+DELETED_USER_COLOR = "#6B6B6B"
 
 
 class User(Base):

@@ -10,9 +10,9 @@ from lineflock.realtime.revalidation import revalidate_sockets
 
 
 def delete_account(user: User) -> None:
-    """Delete `user` and their drawings. Their operations in other drawings stay.
+    """Delete `user` and their drawings. Their operations and participant rows elsewhere stay.
 
-    Foreign keys cascade to their sessions, memberships, palettes, messages and blocks.
+    Foreign keys cascade to their sessions, palettes, messages and blocks.
     """
     lock_user(user)
     # Locking in id order keeps two simultaneous deletions from deadlocking.

@@ -114,16 +114,17 @@ class Drawing(Base):
 
 
 class Participant(Base):
-    """A user's membership of a drawing. The row and its role outlive leaving and removal."""
+    """A user's membership of a drawing. The row and its role outlive leaving and removal.
+
+    `user_id` has no foreign key, so that the owner can still revert a deleted account's edits.
+    """
 
     __tablename__ = "participants"
 
     drawing_id: Mapped[UUID] = mapped_column(
         ForeignKey("drawings.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
-    )
+    user_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     role: Mapped[Role]
     status: Mapped[ParticipantStatus] = mapped_column(default=ParticipantStatus.ACTIVE)
     # The drawing's join code at the time of removal, which no longer admits this user.
@@ -131,4 +132,4 @@ class Participant(Base):
     joined_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     drawing: Mapped[Drawing] = relationship()
-    user: Mapped[User] = relationship()
+    user: Mapped[User | None] = relationship(primaryjoin="foreign(Participant.user_id) == User.id")

@@ -10,7 +10,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import Row, Select, and_, case, func, select, text, true
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
-from lineflock.accounts.models import User
+from lineflock.accounts.models import DELETED_USERNAME, User
 from lineflock.database import db
 from lineflock.drawings.models import Drawing
 from lineflock.errors import ApiError
@@ -18,8 +18,6 @@ from lineflock.operations.models import Operation, Path
 from lineflock.operations.schemas import OperationQuery, PathSnapshot
 from lineflock.pagination import decode_cursor, encode_cursor
 from lineflock.schemas import SequenceNumber, format_timestamp
-
-DELETED_USERNAME = "Deleted user"
 
 MAX_PAGE_ROWS = 1000
 MAX_PAGE_BYTES = 1024 * 1024

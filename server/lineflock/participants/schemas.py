@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import model_validator
 
+from lineflock.accounts.models import DELETED_USER_COLOR, DELETED_USERNAME
 from lineflock.accounts.schemas import TypedCode
 from lineflock.drawings.models import Participant, ParticipantStatus, Role
 from lineflock.drawings.schemas import AssignableRole, DrawingReference
@@ -43,18 +44,21 @@ class ParticipantSchema(ResponseModel):
     role: Role
     status: ParticipantStatus
     removed: bool
+    is_account_deleted: bool
     joined_at: Timestamp
 
 
 def serialize_participant(participant: Participant) -> ParticipantSchema:
+    user = participant.user
     return ParticipantSchema(
         drawing_id=participant.drawing_id,
         user_id=participant.user_id,
-        username=participant.user.username,
-        cursor_color=participant.user.cursor_color,
+        username=user.username if user else DELETED_USERNAME,
+        cursor_color=user.cursor_color if user else DELETED_USER_COLOR,
         role=participant.role,
         status=participant.status,
         removed=participant.status is ParticipantStatus.REMOVED,
+        is_account_deleted=user is None,
         joined_at=participant.joined_at,
     )
 

@@ -44,8 +44,7 @@ CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 
 def lock_drawing_by_code(user: User, code: str | None) -> Drawing:
-    # The user's lock keeps simultaneous guesses from passing the rate limit together.
-    lock_user(user)
+    """`user` must be locked, so that simultaneous guesses cannot pass the rate limit together."""
     WRONG_CODE_RATE_LIMIT.check(user.id)
     drawing = db.session.scalar(
         select(Drawing)
@@ -68,6 +67,7 @@ def lock_community_drawing(drawing_id: UUID) -> Drawing:
 def join_drawing(user: User, request: JoinRequest) -> Access:
     """Make `user` an active participant. A returning participant keeps their role."""
     check_has_username(user)
+    lock_user(user)
     if request.drawing_id is None:
         drawing = lock_drawing_by_code(user, request.code)
     else:

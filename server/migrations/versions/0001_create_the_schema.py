@@ -301,9 +301,6 @@ def upgrade() -> None:
             name=op.f("fk_participants_drawing_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_participants_user_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("drawing_id", "user_id", name=op.f("pk_participants")),
     )
     op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
