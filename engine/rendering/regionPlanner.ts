@@ -16,7 +16,7 @@ import type {
 /** A native surface has a root group. */
 const NODES_PER_SURFACE = 2;
 
-const NODES_PER_IMAGE = 4;
+const NODES_PER_IMAGE = 5;
 
 /** Images leave room for one surface with a fill and a stroke. */
 const RESERVED_NODE_COUNT = NODES_PER_SURFACE + 2;

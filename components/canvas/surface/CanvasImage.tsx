@@ -78,17 +78,17 @@ const CanvasImage = ({
             {uri === null ? (
                 <View style={[StyleSheet.absoluteFill, styles.placeholder]} />
             ) : (
-                <Image
-                    source={uri}
-                    // With "fill", Android decodes the file at its full size.
-                    contentFit="cover"
-                    cachePolicy="memory"
-                    enforceEarlyResizing
-                    style={[
-                        getCenteredStyle({ width, height }),
-                        { transform, opacity: path.opacity },
-                    ]}
-                />
+                // On iOS, a transform on the image itself would change its decoded size.
+                <View style={[getCenteredStyle({ width, height }), { transform }]}>
+                    <Image
+                        source={uri}
+                        // With "fill", Android decodes the file at its full size.
+                        contentFit="cover"
+                        cachePolicy="memory"
+                        enforceEarlyResizing
+                        style={{ width, height, opacity: path.opacity }}
+                    />
+                </View>
             )}
         </PlacedView>
     );

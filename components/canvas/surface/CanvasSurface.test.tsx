@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { GestureStateManager } from 'react-native-gesture-handler';
 
 import { getBoundsCenter } from '@/engine/geometry/bounds';
 import { HOLD_DELAY_MS } from '@/engine/gestures/toolPhase';
@@ -18,6 +20,7 @@ import {
 } from '@/components/canvas/surface/testing/renderSurface';
 import { emitLayout } from '@/components/canvas/surface/testing/testSurface';
 import {
+    cancelPointers,
     movePointers,
     pressFingers,
     pressStylus,
@@ -102,6 +105,17 @@ describe('the pen', () => {
     );
 });
 
+test('a cancelled gesture is closed once on iOS, and left to the library on Android', async () => {
+    const failGesture = jest.spyOn(GestureStateManager, 'fail').mockImplementation();
+    await renderSurface();
+    await startStroke();
+
+    await runAction(cancelPointers);
+    await runAction(cancelPointers);
+
+    expect(failGesture).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
 test('a translucent stroke has a stroke opacity and no fill', async () => {
     await renderSurface({ paths: [createTestPath({ opacity: 0.5 })] });
 
@@ -160,6 +174,18 @@ describe('an image', () => {
         expect(
             canvas.queryAll((node) => views.includes(node)).map((node) => views.indexOf(node)),
         ).toEqual([0, 1, 2]);
+    });
+
+    test('has an untransformed view of the size at which it is decoded', async () => {
+        await renderSurface({ paths: [createTestImage({ imageW: 1200, imageH: 900 })] });
+
+        const [image] = findImages(screen.container);
+
+        expect(StyleSheet.flatten(image.props.style)).toEqual({
+            width: 400,
+            height: 300,
+            opacity: 1,
+        });
     });
 
     test('appears when a failed download succeeds later', async () => {

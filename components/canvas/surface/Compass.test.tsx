@@ -12,7 +12,7 @@ import {
 const renderRotatedSurface = () =>
     renderSurface({ savedCamera: { ...CORNER_CAMERA, rotationDeg: 300 } });
 
-const getCompass = () => screen.getByRole('slider', { name: 'Compass' });
+const getCompass = () => screen.getByRole('adjustable', { name: 'Compass' });
 
 test('announces the rotation', async () => {
     await renderRotatedSurface();

@@ -57,7 +57,8 @@ const Compass = ({ camera, bounds }: CompassProps): ReactElement => {
             <GestureDetector gesture={gesture}>
                 <View
                     accessible
-                    role="slider"
+                    // The `slider` role maps to no trait on iOS.
+                    accessibilityRole="adjustable"
                     aria-label={formatMessage('surface.compass')}
                     aria-valuemin={0}
                     aria-valuemax={359}
@@ -65,8 +66,11 @@ const Compass = ({ camera, bounds }: CompassProps): ReactElement => {
                     aria-valuetext={formatMessage('surface.rotation', { degrees })}
                     accessibilityHint={formatMessage('surface.compassHint')}
                     accessibilityActions={[
-                        { name: 'increment' },
-                        { name: 'decrement' },
+                        { name: 'increment', label: formatMessage('surface.rotateClockwise') },
+                        {
+                            name: 'decrement',
+                            label: formatMessage('surface.rotateCounterclockwise'),
+                        },
                         { name: 'activate', label: formatMessage('surface.resetRotation') },
                     ]}
                     onAccessibilityAction={handleAction}

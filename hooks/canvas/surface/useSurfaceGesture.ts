@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
     GestureStateManager,
     PointerType,
@@ -18,6 +19,12 @@ import type { CanvasCamera } from '@/hooks/canvas/surface/useCanvasCamera';
 
 /** A timer can fire slightly before `performance.now()` has advanced by its delay. */
 const HOLD_TIMER_DELAY_MS = HOLD_DELAY_MS + 5;
+
+/**
+ * Only iOS leaves a manual gesture open after its touches are cancelled. Android is already
+ * changing the gesture's state then, and can crash on a second change.
+ */
+const IS_OPEN_AFTER_CANCEL = Platform.OS === 'ios';
 
 const getChangedPointers = (event: GestureTouchEvent): Pointer[] => {
     'worklet';
@@ -87,8 +94,7 @@ export const useSurfaceGesture = (
             'worklet';
             const hadPointers = touchState.get().pointers.length > 0;
             dispatchInput({ type: 'cancel' });
-            // iOS leaves a manual gesture open after its touches are cancelled.
-            if (hadPointers) GestureStateManager.fail(event.handlerTag);
+            if (hadPointers && IS_OPEN_AFTER_CANCEL) GestureStateManager.fail(event.handlerTag);
         },
         onFinalize: () => {
             'worklet';

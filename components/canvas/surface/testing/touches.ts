@@ -33,3 +33,5 @@ export const releasePointers = (...positions: Position[]) => {
     emitTouches('onTouchesUp', positions);
     emitEvent('onFinalize', {});
 };
+
+export const cancelPointers = () => emitEvent('onTouchesCancel', {});
