@@ -43,7 +43,9 @@ it('shares a file with the SVG type of both platforms', async () => {
 });
 
 it('shares text through the share sheet', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const share = jest
+        .spyOn(Share, 'share')
+        .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
     await services.sharing.shareText('lineflock://join/K7M2QX');
 
