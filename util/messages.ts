@@ -1,20 +1,10 @@
 import '@/util/intlPolyfills';
 
-import editorMessages from '@/assets/l10n/parts/editor-ui.json';
-import proMessages from '@/assets/l10n/parts/pro.json';
-import shellMessages from '@/assets/l10n/parts/shell.json';
-import socialMessages from '@/assets/l10n/parts/social.json';
-import surfaceMessages from '@/assets/l10n/parts/surface.json';
+import englishMessages from '@/assets/l10n/en.json';
 
 export const LOCALE = 'en';
 
-export const messages = {
-    ...shellMessages,
-    ...surfaceMessages,
-    ...editorMessages,
-    ...socialMessages,
-    ...proMessages,
-};
+export const messages = englishMessages;
 
 export type MessageId = keyof typeof messages;
 
