@@ -6,7 +6,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**'];
 
 /** Top-level directories from the highest layer to the lowest. Imports only point downwards. */
 const LAYERS = [
-    ['dev', 'e2e', 'bench'],
+    ['dev', 'e2e', 'cluster', 'bench', 'testing'],
     ['app'],
     ['sheets'],
     ['components'],
