@@ -51,6 +51,10 @@ describe('parseUsername', () => {
 });
 
 describe('parseTitle', () => {
+    it('replaces NUL and lone surrogates, which the server refuses', () => {
+        expect(parseTitle('Koi\0pond\uD83D').value).toBe('Koi pond');
+    });
+
     it('joins pasted lines', () => {
         expect(parseTitle(' Koi\n pond ').value).toBe('Koi pond');
     });

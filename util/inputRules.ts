@@ -1,3 +1,4 @@
+import { countCodePoints, normalizeText, truncateText } from '@/engine/text';
 import type { MessageId } from '@/util/messages';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -33,13 +34,13 @@ export const parseUsername = (text: string): ParsedInput => {
 };
 
 export const parseTitle = (text: string): ParsedInput => {
-    const value = text.replace(/\s+/g, ' ').trim();
+    const value = normalizeText(text);
     if (value === '') return { value, errorId: 'drawing.titleRequired' };
 
-    const isTooLong = Array.from(value).length > MAX_TITLE_LENGTH;
+    const isTooLong = countCodePoints(value) > MAX_TITLE_LENGTH;
     return { value, errorId: isTooLong ? 'drawing.titleTooLong' : null };
 };
 
 /** Shortens a generated title to the limit. */
 export const truncateTitle = (title: string): string =>
-    Array.from(title).slice(0, MAX_TITLE_LENGTH).join('').trim();
+    truncateText(title, MAX_TITLE_LENGTH).trim();

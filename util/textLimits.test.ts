@@ -1,4 +1,4 @@
-import { cleanText, countCodePoints } from '@/util/textLimits';
+import { cleanText } from '@/util/textLimits';
 
 describe('cleanText', () => {
     it('trims every character that the server trims', () => {
@@ -11,11 +11,5 @@ describe('cleanText', () => {
 
     it('drops NUL characters', () => {
         expect(cleanText('a\0b')).toBe('ab');
-    });
-});
-
-describe('countCodePoints', () => {
-    it('counts a surrogate pair once', () => {
-        expect(countCodePoints('a🐦')).toBe(2);
     });
 });

@@ -6,5 +6,3 @@ export const MAX_SEARCH_LENGTH = 100;
 /** Trims like the server, for which U+0085 is whitespace too, and drops NUL, which it refuses. */
 export const cleanText = (text: string): string =>
     text.replaceAll('\0', '').replaceAll('\u0085', '\n').trim();
-
-export const countCodePoints = (text: string): number => Array.from(text).length;

@@ -2,7 +2,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { cleanText, countCodePoints, MAX_CHAT_MESSAGE_LENGTH } from '@/util/textLimits';
+import { cleanText, MAX_CHAT_MESSAGE_LENGTH } from '@/util/textLimits';
 import { colors, radii, sizes, spacing, typography } from '@/util/theme';
 
 import { useLocalChatState } from '@/hooks/chat/useLocalChatState';
@@ -12,6 +12,7 @@ import { useFormatMessage } from '@/hooks/useFormatMessage';
 import AppText from '@/components/controls/AppText';
 import IconButton from '@/components/controls/IconButton';
 import TextField from '@/components/controls/TextField';
+import { countCodePoints } from '@/engine/text';
 
 /** The counter appears when this many characters, or fewer, are left. */
 const COUNTER_THRESHOLD = 100;

@@ -5,11 +5,11 @@ import type { Layer, LayerProperties } from '@/engine/document/types';
 import type { EditorContext } from '@/engine/editor/context';
 import type { LayerCommands } from '@/engine/editor/types';
 import { clampNumber } from '@/engine/geometry/numbers';
-import { normalizeText } from '@/engine/text';
+import { countCodePoints, normalizeText } from '@/engine/text';
 
 /** Takes `name` as it was typed. */
 export const isLayerNameValid = (name: string): boolean => {
-    const { length } = [...normalizeText(name)];
+    const length = countCodePoints(normalizeText(name));
     return length > 0 && length <= MAX_LAYER_NAME_LENGTH;
 };
 

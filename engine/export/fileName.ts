@@ -1,4 +1,4 @@
-import { normalizeText } from '@/engine/text';
+import { normalizeText, truncateText } from '@/engine/text';
 
 /** Characters that a file system or a file URI reserves, and those that reverse text direction. */
 const RESERVED_PATTERN = /[/\\:*?"<>|#%[\]^`{}\u202A-\u202E\u2066-\u2069]/g;
@@ -11,9 +11,6 @@ const DEFAULT_STEM = 'Lineflock';
 /** Returns a file name that keeps as much of `title` as every platform accepts. */
 export const getExportFileName = (title: string): string => {
     const text = normalizeText(title.replace(RESERVED_PATTERN, ' ')).replace(/\.svg$/i, '');
-    const stem = [...text]
-        .slice(0, MAX_STEM_LENGTH)
-        .join('')
-        .replace(/^[. ]+|[. ]+$/g, '');
+    const stem = truncateText(text, MAX_STEM_LENGTH).replace(/^[. ]+|[. ]+$/g, '');
     return `${stem || DEFAULT_STEM}.svg`;
 };

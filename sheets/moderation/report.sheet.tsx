@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { cleanText, countCodePoints, MAX_REPORT_DETAILS_LENGTH } from '@/util/textLimits';
+import { cleanText, MAX_REPORT_DETAILS_LENGTH } from '@/util/textLimits';
 import { sizes } from '@/util/theme';
 
 import type { Schemas } from '@/api/types';
@@ -14,6 +14,7 @@ import RowGroup from '@/components/controls/RowGroup';
 import TextButton from '@/components/controls/TextButton';
 import TextField from '@/components/controls/TextField';
 import SheetFrame from '@/components/layout/SheetFrame';
+import { countCodePoints } from '@/engine/text';
 import { useConfirmDiscard } from '@/sheets/useConfirmDiscard';
 
 type ReportReason = Schemas['ReportReason'];
