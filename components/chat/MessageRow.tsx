@@ -7,7 +7,6 @@ import { colors, spacing } from '@/util/theme';
 
 import type { Schemas } from '@/api/types';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
-import { useServices } from '@/hooks/useServices';
 
 import DayHeading from '@/components/chat/DayHeading';
 import MessageBubble from '@/components/chat/MessageBubble';
@@ -36,16 +35,10 @@ const MessageRow = ({
     onShowActions,
 }: MessageRowProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { haptics } = useServices();
     const { username, text, sentAt } = message;
     const time = useIntl().formatTime(sentAt);
     const isFirstOfDay = !previousMessage || !isSameDay(previousMessage.sentAt, sentAt);
     const isFirstOfAuthor = isFirstOfDay || previousMessage.userId !== message.userId;
-
-    const handleLongPress = (): void => {
-        haptics.playFeedback('longPress');
-        onShowActions(message);
-    };
 
     return (
         <View>
@@ -64,7 +57,7 @@ const MessageRow = ({
                     onAccessibilityAction={() => onShowActions(message)}
                     // VoiceOver's double tap does not send `activate`.
                     onAccessibilityTap={() => onShowActions(message)}
-                    onLongPress={handleLongPress}
+                    onLongPress={() => onShowActions(message)}
                     style={[styles.content, isOwn ? styles.ownContent : styles.otherContent]}
                 >
                     {isFirstOfAuthor && (

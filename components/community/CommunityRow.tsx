@@ -7,7 +7,6 @@ import { colors, radii, sizes, spacing } from '@/util/theme';
 import type { Schemas } from '@/api/types';
 import { useAuth } from '@/hooks/useAuth';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
-import { useServices } from '@/hooks/useServices';
 
 import AppText from '@/components/controls/AppText';
 import IconButton from '@/components/controls/IconButton';
@@ -29,15 +28,9 @@ const CommunityRow = ({
     onShowActions,
 }: CommunityRowProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { haptics } = useServices();
     const { title, ownerId, ownerUsername, participantCount } = drawing;
     const isOwn = useAuth().user?.id === ownerId;
     const details = formatMessage('community.details', { participantCount, ownerUsername, isOwn });
-
-    const handleLongPress = (): void => {
-        haptics.playFeedback('longPress');
-        onShowActions();
-    };
 
     return (
         <View style={styles.card}>
@@ -45,7 +38,7 @@ const CommunityRow = ({
                 label={formatMessage('community.row', { title, details })}
                 aria-busy={isJoining}
                 onPress={() => onOpen()}
-                onLongPress={isOwn ? undefined : handleLongPress}
+                onLongPress={isOwn ? undefined : onShowActions}
                 style={styles.content}
             >
                 <Thumbnail url={drawing.thumbnailUrl} style={styles.thumbnail} />

@@ -9,9 +9,13 @@ import {
 
 import { opacities, sizes } from '@/util/theme';
 
-type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
+import { useServices } from '@/hooks/useServices';
+
+type TouchableProps = Omit<PressableProps, 'style' | 'disabled' | 'onLongPress'> & {
     /** What a screen reader announces. */
     label: string;
+    /** Called after the haptic feedback. */
+    onLongPress?: () => void;
     isDisabled?: boolean;
     style?: StyleProp<ViewStyle>;
 };
@@ -19,24 +23,35 @@ type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
 /** The base of every control: a label, a role, press feedback and a 44-point target. */
 const Touchable = ({
     label,
+    onLongPress,
     isDisabled = false,
     role = 'button',
     style,
     ...pressableProps
-}: TouchableProps): ReactElement => (
-    <Pressable
-        role={role}
-        aria-label={label}
-        disabled={isDisabled}
-        style={({ pressed }) => [
-            styles.target,
-            style,
-            pressed && styles.pressed,
-            isDisabled && styles.disabled,
-        ]}
-        {...pressableProps}
-    />
-);
+}: TouchableProps): ReactElement => {
+    const { haptics } = useServices();
+
+    const handleLongPress = (): void => {
+        haptics.playFeedback('longPress');
+        onLongPress?.();
+    };
+
+    return (
+        <Pressable
+            role={role}
+            aria-label={label}
+            disabled={isDisabled}
+            onLongPress={onLongPress && handleLongPress}
+            style={({ pressed }) => [
+                styles.target,
+                style,
+                pressed && styles.pressed,
+                isDisabled && styles.disabled,
+            ]}
+            {...pressableProps}
+        />
+    );
+};
 
 export default Touchable;
 

@@ -10,7 +10,6 @@ import { colors, radii, spacing } from '@/util/theme';
 
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
-import { useServices } from '@/hooks/useServices';
 import type { DrawingSummary } from '@/sync/library/types';
 
 import AppText from '@/components/controls/AppText';
@@ -41,24 +40,18 @@ type DrawingCardProps = {
 
 const DrawingCard = ({ drawing, width, onOpen, onShowActions }: DrawingCardProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { haptics } = useServices();
     const editedTime = useRelativeTime(drawing.updatedAt);
 
     const title = drawing.title || formatMessage('drawing.untitled');
     const badgeKind = getBadgeKind(drawing);
     const badgeLabel = formatMessage(`drawing.badge.${badgeKind}`);
 
-    const handleLongPress = (): void => {
-        haptics.playFeedback('longPress');
-        onShowActions(drawing);
-    };
-
     return (
         <View style={[styles.card, { width }]}>
             <Touchable
                 label={formatMessage('drawing.card', { title, badgeLabel, editedTime })}
                 onPress={() => onOpen(drawing)}
-                onLongPress={handleLongPress}
+                onLongPress={() => onShowActions(drawing)}
                 style={styles.content}
             >
                 <Thumbnail url={drawing.thumbnailUrl} filePath={drawing.thumbnailPath}>

@@ -6,7 +6,6 @@ import { colors } from '@/util/theme';
 
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { usePreference } from '@/hooks/usePreference';
-import { useServices } from '@/hooks/useServices';
 import { useStore } from '@/hooks/useStore';
 
 import PaletteStrip from '@/components/canvas/dock/PaletteStrip';
@@ -20,16 +19,10 @@ const MIN_WINDOW_HEIGHT_WITH_SLIDERS = 700;
 /** The colour, width and opacity of new strokes and shapes. */
 const BrushOptions = ({ editor, palette, actions }: ToolOptionsProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { haptics } = useServices();
     const { height } = useWindowDimensions();
     const [sliderPreference, setSliderPreference] = usePreference('hasStyleSliders');
     const pathStyle = useStore(editor.state, (state) => state.style);
     const hasSliders = sliderPreference ?? height >= MIN_WINDOW_HEIGHT_WITH_SLIDERS;
-
-    const handleStartEyedropper = (): void => {
-        haptics.playFeedback('longPress');
-        editor.setTool('eyedropper');
-    };
 
     return (
         <>
@@ -39,7 +32,7 @@ const BrushOptions = ({ editor, palette, actions }: ToolOptionsProps): ReactElem
                 onSelectColor={(strokeColor) => editor.setStyle({ strokeColor })}
                 onOpenColor={actions.openStrokeColor}
                 onOpenPalettes={actions.openPalettes}
-                onStartEyedropper={handleStartEyedropper}
+                onStartEyedropper={() => editor.setTool('eyedropper')}
             >
                 <IconButton
                     icon={SlidersHorizontal}
