@@ -16,5 +16,9 @@ export const getSyncState = (mode: DrawingSummary['mode'], status: SessionStatus
     return status.isConnected ? 'synced' : 'connecting';
 };
 
-export const hasLostAccess = ({ readOnlyReason }: SessionStatus): boolean =>
-    readOnlyReason === 'removed' || readOnlyReason === 'deleted';
+export const isAccessLoss = (
+    reason: SessionStatus['readOnlyReason'] | DrawingSummary['copyOffer'],
+): boolean => reason === 'removed' || reason === 'deleted';
+
+export const hasLostAccess = (status: SessionStatus): boolean =>
+    isAccessLoss(status.readOnlyReason);

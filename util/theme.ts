@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { CANVAS_COLOR } from '@/engine/constants';
+
 export const colors = {
     screen: '#121212',
     screenTransparent: '#12121200',
@@ -28,7 +30,7 @@ export const colors = {
     text: '#FFFFFF',
     secondaryText: '#A4A4A4',
     darkText: '#000000',
-    canvas: '#FFFFFF',
+    canvas: CANVAS_COLOR,
     /** An area of the canvas whose content is not drawn yet. */
     canvasPending: '#EEF0F4',
     checker: '#E3E5EA',

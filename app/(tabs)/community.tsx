@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { findDrawing } from '@/util/drawings';
 import { navigateToDrawing } from '@/util/navigation';
 import { cleanText } from '@/util/textLimits';
 import { spacing } from '@/util/theme';
@@ -45,9 +46,7 @@ const CommunityPage = (): ReactElement => {
     const handleOpen = (drawingId: string): void => {
         if (join.isPending) return;
         Keyboard.dismiss();
-        const isJoined = library.state
-            .getState()
-            .drawings.some(({ id, copyOffer }) => id === drawingId && copyOffer === null);
+        const isJoined = findDrawing(library.state.getState(), drawingId)?.copyOffer === null;
 
         if (isJoined) navigateToDrawing(drawingId);
         else join.mutate({ drawingId }, { onSuccess: navigateToDrawing, onError: showError });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
 import { navigateToDrawing } from '@/util/navigation';
+import { isAccessLoss } from '@/util/syncState';
 
 import { useRefreshDrawings } from '@/hooks/mutations/useRefreshDrawings';
 import { useFocusedStore } from '@/hooks/useFocusedStore';
@@ -34,10 +35,8 @@ const HomePage = (): ReactElement => {
 
     const handleShowActions = useCallback(
         (drawing: DrawingSummary) => {
-            const hasLostAccess =
-                drawing.copyOffer === 'removed' || drawing.copyOffer === 'deleted';
             if (drawing.isUnreadable) void openSheet(UnreadableDrawingSheet, { drawing });
-            else if (hasLostAccess) void openSheet(OfflineCopySheet, { drawing });
+            else if (isAccessLoss(drawing.copyOffer)) void openSheet(OfflineCopySheet, { drawing });
             else void openSheet(DrawingActionsSheet, { drawing });
         },
         [openSheet],

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { findDrawing } from '@/util/drawings';
 import { PhotoError } from '@/util/photoError';
 
 import { placeImage } from '@/engine/editor/images';
@@ -33,9 +34,7 @@ export const useImageTool = ({ session, editor, camera }: OpenCanvas): ImageTool
         const { drawRefusal } = editor.state.getState();
         if (drawRefusal) return formatMessage(`refusal.${drawRefusal}`);
 
-        const drawing = library.state
-            .getState()
-            .drawings.find(({ id }) => id === session.drawingId);
+        const drawing = findDrawing(library.state.getState(), session.drawingId);
         const isUnreachable = drawing?.mode === 'online' && !session.status.getState().isConnected;
         return isUnreachable ? formatMessage('image.connectionRequired') : null;
     };

@@ -2,6 +2,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { redeemReceipt } from '@/api/actions/redeemReceipt';
 import { isTransientError } from '@/api/errors';
+import { CURRENT_USER_KEY } from '@/hooks/queries/useCurrentUserQuery';
+import { SUBSCRIPTION_KEY } from '@/hooks/queries/useSubscriptionQuery';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { BillingResult } from '@/services/types';
 
@@ -20,9 +22,9 @@ export const useStoreTransaction = (): UseMutationResult<
 
     const activatePro = async (receipt: string): Promise<TransactionOutcome> => {
         const user = await redeemReceipt(api, receipt);
-        // Returning from the store's dialog refetches the plan, and that answer is now outdated.
-        await queryClient.cancelQueries({ queryKey: ['subscription'] });
-        await queryClient.cancelQueries({ queryKey: ['currentUser'] });
+        // Returning from the store's dialog refetches the plan, and that response is now outdated.
+        await queryClient.cancelQueries({ queryKey: SUBSCRIPTION_KEY });
+        await queryClient.cancelQueries({ queryKey: CURRENT_USER_KEY });
         await auth.updateUser(user);
         return user.isPro ? 'success' : 'expired';
     };

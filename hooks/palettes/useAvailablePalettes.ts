@@ -4,6 +4,7 @@ import { useStarterPalettes } from '@/hooks/palettes/useStarterPalettes';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStore } from '@/hooks/useStore';
 import type { Palette } from '@/sync/palettes/types';
+import { findDrawing } from '@/util/drawings';
 
 export type AvailablePalettes = {
     /** The user's own and the starters, after the drawing's default if it is neither. */
@@ -20,7 +21,7 @@ export const useAvailablePalettes = (drawingId: string | undefined): AvailablePa
     const starterPalettes = useStarterPalettes();
     const defaultPalette = useStore(
         library.state,
-        ({ drawings }) => drawings.find(({ id }) => id === drawingId)?.defaultPalette ?? null,
+        (state) => findDrawing(state, drawingId)?.defaultPalette ?? null,
     );
 
     return useMemo(() => {

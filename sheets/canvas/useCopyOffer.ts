@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { findDrawing } from '@/util/drawings';
 import { navigateBack } from '@/util/navigation';
 import { hasLostAccess } from '@/util/syncState';
 
@@ -8,7 +9,7 @@ import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
 import { useStore } from '@/hooks/useStore';
-import type { DrawingSummary, LibraryState } from '@/sync/library/types';
+import type { DrawingSummary } from '@/sync/library/types';
 
 import OfflineCopySheet from '@/sheets/drawings/offlineCopy.sheet';
 
@@ -18,9 +19,10 @@ export const useCopyOffer = ({ session, editor }: OpenCanvas): (() => void) => {
     const { openSheet, closeAllSheets } = useSheets();
     const isFocused = useIsFocused();
 
-    const findDrawing = ({ drawings }: LibraryState): DrawingSummary | undefined =>
-        drawings.find(({ id }) => id === session.drawingId);
-    const copyOffer = useStore(library.state, (state) => findDrawing(state)?.copyOffer ?? null);
+    const copyOffer = useStore(
+        library.state,
+        (state) => findDrawing(state, session.drawingId)?.copyOffer ?? null,
+    );
     // A sheet would cancel the touch, and the stroke in progress belongs in the copy.
     const isWaitingForStroke = useStore(
         editor.overlay,
@@ -29,7 +31,7 @@ export const useCopyOffer = ({ session, editor }: OpenCanvas): (() => void) => {
 
     const showOffer = async (): Promise<void> => {
         await closeAllSheets();
-        const drawing = findDrawing(library.state.getState());
+        const drawing = findDrawing(library.state.getState(), session.drawingId);
         if (!drawing?.copyOffer) return;
 
         const isAccessLost = hasLostAccess(session.status.getState());
@@ -45,7 +47,7 @@ export const useCopyOffer = ({ session, editor }: OpenCanvas): (() => void) => {
     useEffect(() => {
         if (!isFocused || isWaitingForStroke || copyOffer === handledOfferRef.current) return;
         handledOfferRef.current = copyOffer;
-        // After a rejected edit the user can keep drawing, so only the banner tells of it.
+        // After a rejected edit the user can keep drawing, so only the banner reports it.
         if (copyOffer && copyOffer !== 'rejected') void handleNewOffer();
     }, [copyOffer, isFocused, isWaitingForStroke]);
 
