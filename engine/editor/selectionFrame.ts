@@ -4,6 +4,7 @@ import { measurePaths } from '@/engine/document/transformPaths';
 import type { PathRecord } from '@/engine/document/types';
 import { getScreenAngle } from '@/engine/editor/state';
 import type { SelectionBox, SelectionHandle, View } from '@/engine/editor/types';
+import { QUARTER_TURN } from '@/engine/geometry/angles';
 import {
     expandBounds,
     getBoundsCenter,
@@ -35,7 +36,6 @@ const MIN_BOX_SIZE = 3 * TOUCH_RADIUS;
 const MIN_STRETCH_EDGE_LENGTH = 4 * TOUCH_RADIUS;
 const ROTATE_HANDLE_OFFSET = 2 * TOUCH_RADIUS;
 
-const QUARTER_TURN = Math.PI / 2;
 const CORNER_DIRECTIONS = getBoundsCorners({ minX: -1, minY: -1, maxX: 1, maxY: 1 });
 
 /** The box of one shape or image follows its own axes; any other follows the screen's. */

@@ -2,6 +2,7 @@ import { MAX_STROKE_WIDTH, MIN_OPACITY, MIN_STROKE_WIDTH } from '@/engine/consta
 import { isLayerEditable } from '@/engine/document/layers';
 import type { Layer, ReadonlyDocument } from '@/engine/document/types';
 import type { EditorState, Overlay, PathStyle, RefusalReason, View } from '@/engine/editor/types';
+import { toRadians } from '@/engine/geometry/angles';
 import { isBoundsEmpty } from '@/engine/geometry/bounds';
 import { clampNumber, roundNumber } from '@/engine/geometry/numbers';
 
@@ -83,4 +84,4 @@ export const mergeStyle = (base: PathStyle, changes: Partial<PathStyle>): PathSt
 };
 
 /** Returns the direction of the screen's x axis on the canvas, in radians. */
-export const getScreenAngle = (view: View): number => (-view.rotationDeg * Math.PI) / 180;
+export const getScreenAngle = (view: View): number => toRadians(-view.rotationDeg);

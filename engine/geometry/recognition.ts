@@ -1,3 +1,4 @@
+import { QUARTER_TURN, toRadians } from '@/engine/geometry/angles';
 import { getBoundsCenter, getPointsBounds } from '@/engine/geometry/bounds';
 import { resamplePolyline } from '@/engine/geometry/polyline';
 import type { Shape } from '@/engine/geometry/shapes';
@@ -18,7 +19,6 @@ type Outline = Readonly<{ kind: 'rectangle' | 'ellipse'; box: OrientedBox; error
 
 const POINT_COUNT = 48;
 const ANGLE_STEP_COUNT = 30;
-const QUARTER_TURN = Math.PI / 2;
 
 /** The largest deviation from a line, as a fraction of its length. */
 const MAX_LINE_ERROR = 0.09;
@@ -27,7 +27,7 @@ const MAX_OUTLINE_ERROR = 0.1;
 /** The largest gap between a closed stroke's start and its last part, relative to its diagonal. */
 const MAX_GAP_RATIO = 0.2;
 /** A box within this angle of the screen's axes is aligned with them. */
-const ALIGNMENT_ANGLE = (10 * Math.PI) / 180;
+const ALIGNMENT_ANGLE = toRadians(10);
 /** Radii within this ratio of each other become equal, which gives a circle or a square. */
 const EQUAL_RADII_RATIO = 1.12;
 /** A thinner loop is a line that was retraced. */

@@ -6,6 +6,7 @@ import {
 } from '@/engine/editor/selectionFrame';
 import { getScreenAngle } from '@/engine/editor/state';
 import type { View } from '@/engine/editor/types';
+import { toRadians } from '@/engine/geometry/angles';
 import { getBoundsCenter } from '@/engine/geometry/bounds';
 import {
     createRotation,
@@ -32,9 +33,9 @@ export type SelectionDrag = (point: Point) => Transform;
 /** Scaling stops at this many screen points, so a selection never collapses or mirrors. */
 const MIN_SCALED_SIZE = 4;
 
-/** Rotation snaps to multiples of 45° on the screen when it is within 2° of one. */
-const SNAP_ANGLE = Math.PI / 4;
-const SNAP_TOLERANCE = Math.PI / 90;
+/** Rotation snaps to a multiple of `SNAP_ANGLE` on the screen within `SNAP_TOLERANCE`. */
+const SNAP_ANGLE = toRadians(45);
+const SNAP_TOLERANCE = toRadians(2);
 
 export const createMoveDrag = (origin: Point, { zoom }: View): SelectionDrag => {
     // A move by whole units shifts the stored bounds instead of decoding every path.

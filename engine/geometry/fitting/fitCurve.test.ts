@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { toRadians } from '@/engine/geometry/angles';
 import { fitCurve } from '@/engine/geometry/fitting/fitCurve';
 import { MAX_BULGE_RATIO } from '@/engine/geometry/fitting/fitSegment';
 import { getPolylinePoints } from '@/engine/geometry/polyline';
@@ -25,7 +26,7 @@ const arbitraryStroke = fc
         const positions: Position[] = [[0, 0]];
         let heading = 0;
         steps.forEach(([turnDeg, distance], index) => {
-            heading += (turnDeg * Math.PI) / 180;
+            heading += toRadians(turnDeg);
             const [x, y] = positions[index];
             positions.push([x + distance * Math.cos(heading), y + distance * Math.sin(heading)]);
         });

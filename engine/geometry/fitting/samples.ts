@@ -1,3 +1,4 @@
+import { toRadians } from '@/engine/geometry/angles';
 import type { Point, Polyline } from '@/engine/geometry/types';
 
 export type Sample = {
@@ -19,7 +20,7 @@ export type Sample = {
 /** Directions are measured over this many tolerances of arc length. */
 const SUPPORT_FACTOR = 4;
 
-const getTurn = (degrees: number): number => 1 - Math.cos((degrees * Math.PI) / 180);
+const getTurn = (degrees: number): number => 1 - Math.cos(toRadians(degrees));
 
 /** A circle of six samples turns by 60° at each. */
 const SHARP_TURN = getTurn(70);
