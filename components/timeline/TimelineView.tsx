@@ -38,10 +38,7 @@ const TimelineView = ({ session, player }: TimelineViewProps): ReactElement => {
 
     const handleRestore = (): void => {
         playback.seekPosition(playback.position);
-        restoration.mutate(playback.position, {
-            onSuccess: handleRestored,
-            onError: (error) => showError(error),
-        });
+        restoration.mutate(playback.position, { onSuccess: handleRestored, onError: showError });
     };
 
     return (

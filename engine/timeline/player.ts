@@ -7,10 +7,7 @@ import type {
     PathRecord,
     ReadonlyDocument,
 } from '@/engine/document/types';
-import { EMPTY_BOUNDS, isBoundsEmpty, uniteBounds } from '@/engine/geometry/bounds';
 import { clampNumber } from '@/engine/geometry/numbers';
-import type { Bounds } from '@/engine/geometry/types';
-import { createStore, type ReadonlyStore } from '@/engine/store';
 import {
     getLayerAction,
     getPathAction,
@@ -30,25 +27,16 @@ export type TimelineOperation = OperationSource & Readonly<{ edit: Edit }>;
 /** One gesture. It is replaced, not changed, when more of its operations arrive. */
 export type TimelineRow = OperationSource & Readonly<{ action: TimelineAction }>;
 
-export type TimelineState = Readonly<{
-    rowCount: number;
-    /** The number of rows that the document shows, or will show once `isSeeking` is false. */
-    position: number;
-    isSeeking: boolean;
-    /** The area that any version of any path has covered, or null before the first path. */
-    bounds: Bounds | null;
-}>;
-
 export type TimelinePlayer = {
     document: ReadonlyDocument;
-    state: ReadonlyStore<TimelineState>;
+    getRowCount(): number;
     /** Row 0 is the oldest. Position `index + 1` shows the drawing after it. */
     getRow(index: number): TimelineRow;
     /** Takes the next operations of the log. A page can end within a gesture. */
     appendOperations(operations: readonly TimelineOperation[]): void;
     /**
      * Moves the document towards `position` by at most `maxOperationCount` operations, and returns
-     * whether it has arrived. The cost is proportional to the operations passed.
+     * whether the seek is complete. The cost is proportional to the operations passed.
      */
     seekPosition(position: number, maxOperationCount?: number): boolean;
 };
@@ -61,19 +49,12 @@ export const SEEK_STEP_OPERATION_COUNT = 400;
 
 export const createTimelinePlayer = (initialLayers: readonly Layer[]): TimelinePlayer => {
     const document = createDocument(initialLayers);
-    const state = createStore<TimelineState>({
-        rowCount: 0,
-        position: 0,
-        isSeeking: false,
-        bounds: null,
-    });
     const steps: Step[] = [];
     const rows: TimelineRow[] = [];
     const firstStepIndexes: number[] = [];
     const rowIndexesByChangeSetId = new Map<string, number>();
     const latestPaths = new Map<string, PathRecord | null>();
     let appliedStepCount = 0;
-    let bounds = EMPTY_BOUNDS;
 
     const getLayersAfter = (stepCount: number): readonly Layer[] =>
         steps[stepCount - 1]?.layers ?? initialLayers;
@@ -94,7 +75,6 @@ export const createTimelinePlayer = (initialLayers: readonly Layer[]): TimelineP
         const before = latestPaths.get(pathId);
         steps.push({ pathId, before: before ?? null, after, layers });
         latestPaths.set(pathId, after);
-        if (after) bounds = uniteBounds(bounds, after.bounds);
         return getPathAction(before, after);
     };
 
@@ -133,16 +113,9 @@ export const createTimelinePlayer = (initialLayers: readonly Layer[]): TimelineP
 
     return {
         document,
-        state,
+        getRowCount: () => rows.length,
         getRow: (index) => rows[index],
-        appendOperations: (operations) => {
-            operations.forEach(appendOperation);
-            state.setState({
-                ...state.getState(),
-                rowCount: rows.length,
-                bounds: isBoundsEmpty(bounds) ? null : bounds,
-            });
-        },
+        appendOperations: (operations) => operations.forEach(appendOperation),
         seekPosition: (targetPosition, maxOperationCount = Infinity) => {
             const position = clampNumber(Math.round(targetPosition), 0, rows.length);
             const stepCount = firstStepIndexes[position] ?? steps.length;
@@ -153,9 +126,7 @@ export const createTimelinePlayer = (initialLayers: readonly Layer[]): TimelineP
                     appliedStepCount + maxOperationCount,
                 ),
             );
-            const isSeeking = appliedStepCount !== stepCount;
-            state.setState({ ...state.getState(), position, isSeeking });
-            return !isSeeking;
+            return appliedStepCount === stepCount;
         },
     };
 };

@@ -18,13 +18,13 @@ export type Playback = {
 };
 
 export const usePlayback = (player: TimelinePlayer): Playback => {
-    const { rowCount } = player.state.getState();
+    const rowCount = player.getRowCount();
     const [{ position, isPlaying }, setState] = useState({ position: rowCount, isPlaying: false });
 
     useEffect(() => {
         const seekStep = (): void => {
-            const hasArrived = player.seekPosition(position, SEEK_STEP_OPERATION_COUNT);
-            if (!hasArrived) frameId = requestAnimationFrame(seekStep);
+            const isComplete = player.seekPosition(position, SEEK_STEP_OPERATION_COUNT);
+            if (!isComplete) frameId = requestAnimationFrame(seekStep);
         };
         let frameId = requestAnimationFrame(seekStep);
         return () => cancelAnimationFrame(frameId);

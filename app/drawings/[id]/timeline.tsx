@@ -42,7 +42,7 @@ const TimelineContent = ({ session }: { session: DrawingSession }): ReactElement
         </EmptyState>
     );
 
-    if (player?.state.getState().rowCount === 0) return renderNotice('empty', navigateBack);
+    if (player?.getRowCount() === 0) return renderNotice('empty', navigateBack);
     if (player) return <TimelineView session={session} player={player} />;
     if (query.isFetching) {
         return <LoadingState message={formatMessage('timeline.loading')} fraction={progress} />;
