@@ -1,7 +1,7 @@
 import { countCodePoints, normalizeText, truncateText } from '@/engine/text';
 import type { MessageId } from '@/util/messages';
 
-export const SIGN_IN_CODE_LENGTH = 6;
+const SIGN_IN_CODE_LENGTH = 6;
 /** In code points, which is how the server counts. */
 const MAX_TITLE_LENGTH = 60;
 const MIN_USERNAME_LENGTH = 3;

@@ -9,16 +9,13 @@ import AppText from '@/components/controls/AppText';
 const TONE_COLORS = {
     highlight: { fill: colors.badge, content: colors.darkText },
     accent: { fill: colors.accent, content: colors.text },
-    community: { fill: colors.communityAccent, content: colors.text },
     neutral: { fill: colors.divider, content: colors.text },
     danger: { fill: colors.danger, content: colors.text },
 };
 
-export type BadgeTone = keyof typeof TONE_COLORS;
-
 type BadgeProps = {
     label: string;
-    tone?: BadgeTone;
+    tone?: keyof typeof TONE_COLORS;
     icon?: LucideIcon;
     style?: StyleProp<ViewStyle>;
 };

@@ -13,10 +13,7 @@ type IconButtonProps = {
     label: string;
     icon: LucideIcon;
     onPress: () => void;
-    onLongPress?: () => void;
     color?: string;
-    /** Draws the accent rectangle behind the icon. */
-    isSelected?: boolean;
     'aria-expanded'?: boolean;
     isDisabled?: boolean;
     badgeCount?: number;
@@ -27,17 +24,11 @@ const IconButton = ({
     icon: Icon,
     onPress,
     color = colors.text,
-    isSelected,
     badgeCount = 0,
     style,
     ...touchableProps
 }: IconButtonProps): ReactElement => (
-    <Touchable
-        aria-selected={isSelected}
-        onPress={() => onPress()}
-        style={[styles.button, isSelected && styles.selected, style]}
-        {...touchableProps}
-    >
+    <Touchable onPress={() => onPress()} style={[styles.button, style]} {...touchableProps}>
         <Icon size={sizes.largeIcon} color={color} />
         {badgeCount > 0 && (
             <Badge
@@ -52,6 +43,5 @@ export default IconButton;
 
 const styles = StyleSheet.create({
     button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
-    selected: { backgroundColor: colors.accent },
     badge: { position: 'absolute', top: 0, right: 0, paddingVertical: 0 },
 });

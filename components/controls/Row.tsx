@@ -15,7 +15,6 @@ type RowProps = RowContentProps & {
     /** Shown at the end. It may hold controls only when the row has no `onPress`. */
     trailing?: ReactNode;
     onPress?: () => void;
-    onLongPress?: () => void;
     /** Marks a row that opens another screen or sheet. */
     hasChevron?: boolean;
     /** When set, the row is one option of a radio group and shows a tick while true. */
@@ -28,7 +27,6 @@ const Row = ({
     value,
     trailing,
     onPress,
-    onLongPress,
     hasChevron = false,
     isChecked,
     isDisabled = false,
@@ -58,7 +56,6 @@ const Row = ({
             aria-checked={isChecked}
             isDisabled={isDisabled || isLoading}
             onPress={() => onPress()}
-            onLongPress={onLongPress}
         >
             {content}
         </Touchable>

@@ -21,10 +21,10 @@ export const readColors = async (page: Page, area: Area): Promise<string[]> => {
     });
 };
 
-export const readColor = async (page: Page, [x, y]: Position) =>
+const readColor = async (page: Page, [x, y]: Position) =>
     (await readColors(page, { x, y, width: 1, height: 1 }))[0];
 
-export const hasInk = async (page: Page, [x, y]: Position) => {
+const hasInk = async (page: Page, [x, y]: Position) => {
     const length = 2 * INK_RADIUS + 1;
     const area = { x: x - INK_RADIUS, y: y - INK_RADIUS, width: length, height: length };
     // Tiles that are still being drawn have a faint tint.

@@ -6,7 +6,7 @@ import { chooseMenuItem } from '@/e2e/testing/canvasScreen';
 import { getButton } from '@/e2e/testing/screens';
 
 /** Starts on Export, and returns the text of the shared file. */
-export const shareSvg = async (page: Page) => {
+const shareSvg = async (page: Page) => {
     const download = page.waitForEvent('download');
     await getButton(page, 'Share SVG').tap();
     return readFile(await (await download).path(), 'utf8');
