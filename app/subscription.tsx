@@ -31,14 +31,14 @@ const PlanPage = ({ user, limitCode }: PlanPageProps): ReactElement => {
     const { showToast } = useToast();
     const statusQuery = useSubscriptionQuery(user);
 
-    const handleLimitLifted = useEffectEvent(() => {
+    const handleUpgradeComplete = useEffectEvent(() => {
         showToast({ message: formatMessage('pro.welcome') });
         navigateBack();
     });
-    const isLimitLifted = limitCode !== undefined && user.isPro;
+    const isUpgradeComplete = limitCode !== undefined && user.isPro;
     useEffect(() => {
-        if (isLimitLifted) handleLimitLifted();
-    }, [isLimitLifted]);
+        if (isUpgradeComplete) handleUpgradeComplete();
+    }, [isUpgradeComplete]);
 
     return (
         <StackPage

@@ -6,7 +6,7 @@ import { navigateBack } from '@/util/navigation';
 
 import { useConfirmDiscard } from '@/sheets/useConfirmDiscard';
 
-/** Asks before a screen with unsaved changes is left. Returns a function that leaves unasked. */
+/** Confirms back navigation while `hasUnsavedChanges`. The returned function bypasses the guard. */
 export const useDiscardGuard = (hasUnsavedChanges: boolean): (() => void) => {
     const confirmDiscard = useConfirmDiscard();
     const [isLeaving, setIsLeaving] = useState(false);

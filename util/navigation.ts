@@ -9,7 +9,7 @@ export const navigateBack = (): void => {
 export const navigateToDrawing = (drawingId: string): void =>
     router.navigate(`/drawings/${drawingId}`);
 
-/** Takes the place of a palette's id to open the editor on an empty palette. */
+/** The sentinel `paletteId` that opens the editor on an empty palette. */
 export const NEW_PALETTE_ID = 'new';
 
 /** With `drawingId`, the editor can make the palette that drawing's default. */

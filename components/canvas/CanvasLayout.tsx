@@ -38,7 +38,7 @@ const CanvasLayout = ({ canvas, topBar, bottomBar, children }: CanvasLayoutProps
         [top, bottom, left, right, bottomBarHeight],
     );
 
-    // On a narrow phone the bars give up half of their margin, so that every tool fits.
+    // On a narrow phone the side margins of the bars are halved, so that every tool fits.
     const isNarrow = useWindowDimensions().width - left - right < TOOLBAR_WIDTH;
     const sides = { left, right, marginHorizontal: isNarrow ? -sizes.edge / 2 : 0 };
 

@@ -31,14 +31,14 @@ const UnsentMessageRow = ({
     onDelete,
 }: UnsentMessageRowProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const status = formatMessage(getStatusMessageId(message));
-    useAnnouncement(message.isSending ? null : status);
+    const statusText = formatMessage(getStatusMessageId(message));
+    useAnnouncement(message.isSending ? null : statusText);
 
     return (
         <View style={styles.row}>
             <MessageBubble
                 text={message.request.text}
-                caption={status}
+                caption={statusText}
                 variant={message.isSending ? 'sent' : 'failed'}
             />
             {!message.isSending && (

@@ -36,8 +36,8 @@ const CommandButton = ({
     isDisabled = false,
 }: CommandButtonProps): ReactElement => {
     const isHighlighted = isChecked || isExpanded;
-    const restingColor = isDestructive ? colors.dangerText : colors.text;
-    const color = isHighlighted ? colors.link : restingColor;
+    const defaultColor = isDestructive ? colors.dangerText : colors.text;
+    const color = isHighlighted ? colors.link : defaultColor;
 
     return (
         <Touchable

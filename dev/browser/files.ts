@@ -11,7 +11,9 @@ const encodeBase64 = (blob: Blob): Promise<string> =>
     new Promise((resolve, reject) => {
         const reader = new FileReader();
         reader.addEventListener('load', () => resolve((reader.result as string).split(',')[1]));
-        reader.addEventListener('error', () => reject(new Error('FileReader failed')));
+        reader.addEventListener('error', () =>
+            reject(new Error(`Cannot read a blob of ${blob.size} bytes`, { cause: reader.error })),
+        );
         reader.readAsDataURL(blob);
     });
 

@@ -23,7 +23,7 @@ export type PathHit = Readonly<{ path: PathRecord; part: 'stroke' | 'fill' }>;
 /** The flattening tolerance of a tap, in screen points. */
 const HIT_TOLERANCE = 0.5;
 
-/** A lasso judges a path by this many points along it. */
+/** A lasso tests this many evenly spaced points of each path. */
 const LASSO_POINT_COUNT = 9;
 /** The flattening tolerance of a lasso, as a fraction of a path's size. */
 const LASSO_TOLERANCE_RATIO = 0.02;

@@ -84,7 +84,7 @@ export const createEditorContext = (
         });
 
     const commitCheckedEdits = (edits: readonly Edit[]): HistoryEntry | null => {
-        // A stroke that began in time is committed, so that it reaches the offline copy.
+        // A stroke that began before `isReadOnly` was set is committed, for the offline copy.
         const isRefused = state.getState().isReadOnly && !overlay.getState().activeStroke;
         const refusal = isRefused ? 'read_only' : findExceededLimit(document, edits);
         if (refusal) {

@@ -13,7 +13,7 @@ const GESTURE: Position[] = [
 const EDITING_TOOLS: ToolName[] = ['pen', 'eraser', 'select', 'anchor', 'shape'];
 
 test.each<ToolName>([...EDITING_TOOLS, 'eyedropper'])(
-    'a cancelled %s gesture leaves no trace',
+    'a cancelled %s gesture changes no state',
     (tool) => {
         const { editor, pressPointer, sendEvent, changeSets } = createTestEditor({
             paths: [createTestPath()],

@@ -107,7 +107,7 @@ const ACTIONS: Record<string, (input: ActionInput) => void> = {
 /** The drawing is near a corner, and gestures reach beyond the edges of the canvas. */
 const coordinate = fc.integer({ min: -200, max: 600 });
 
-const session = fc.record({
+const arbitrarySession = fc.record({
     paths: fc.array(
         arbitraryPath.map((path) => transformPath(path, createTranslation(-700, -700))),
         { minLength: 1, maxLength: 4 },
@@ -132,7 +132,7 @@ const getSnapshot = ({ document, getPaths }: TestEditor) => ({
 /** `snapshots` holds the document at the start and after each change set. */
 const assertForRandomEdits = (check: (testEditor: TestEditor, snapshots: unknown[]) => void) =>
     fc.assert(
-        fc.property(session, ({ steps, ...options }) => {
+        fc.property(arbitrarySession, ({ steps, ...options }) => {
             const testEditor = createTestEditor(options);
             const snapshots = [getSnapshot(testEditor)];
             steps.forEach(({ action, choice, trail }) => {

@@ -110,10 +110,11 @@ const findCrossings = (
     const getSignedDistance = (t: number): number => {
         const x = ((ax * t + bx) * t + cx) * t + x0;
         const y = ((ay * t + by) * t + cy) * t + y0;
-        const along = x * directionX + y * directionY;
-        const across = y * directionX - x * directionY;
-        const beyond = along < 0 ? along : along > length ? along - length : 0;
-        return Math.sqrt(beyond * beyond + across * across) - radius;
+        const axialOffset = x * directionX + y * directionY;
+        const normalOffset = y * directionX - x * directionY;
+        const overshoot =
+            axialOffset < 0 ? axialOffset : axialOffset > length ? axialOffset - length : 0;
+        return Math.sqrt(overshoot * overshoot + normalOffset * normalOffset) - radius;
     };
 
     const findOutlineParameter = (outsideT: number, insideT: number): number => {

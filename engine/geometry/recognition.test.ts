@@ -14,7 +14,7 @@ const RECTANGLE = tracePolygon(
     20,
 );
 
-const addWobble = (positions: Position[]) =>
+const addJitter = (positions: Position[]) =>
     positions.flatMap(([x, y], index) => [
         x + 3 * Math.sin(index / 2),
         y + 3 * Math.cos(index / 3),
@@ -37,8 +37,8 @@ test.each([
     ['rectangle', RECTANGLE],
     ['ellipse', traceEllipse([0, 0], [120, 60], 60)],
     ['ellipse', rotatePositions(traceEllipse([0, 0], [150, 40], 60), 0.6)],
-])('recognizes a wobbly %s', (kind, positions) => {
-    expect(recognizeShape(addWobble(positions), 0)?.kind).toBe(kind);
+])('recognizes a jittery %s', (kind, positions) => {
+    expect(recognizeShape(addJitter(positions), 0)?.kind).toBe(kind);
 });
 
 test.each([

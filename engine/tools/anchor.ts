@@ -31,7 +31,7 @@ const createAnchorDrag = (path: PathRecord, index: number): AnchorDrag => {
         );
 };
 
-/** The marker of a short handle is further out than the handle, which therefore follows its change. */
+/** `marker` can lie beyond a short handle, so the handle's length changes by the marker's delta. */
 const createHandleDrag = (path: PathRecord, index: number, marker: HandleMarker): AnchorDrag => {
     const anchors = unpackAnchors(path.anchors);
     const handleLength = getLength(

@@ -204,7 +204,7 @@ describe.each(['whole', 'split'] as const)('in %s mode', (eraserMode) => {
         expect(getPaths()).toEqual([paths[1], paths[2]]);
     });
 
-    test('a swipe that meets only a locked path says so', () => {
+    test('a swipe that touches only a locked path reports layer_locked', () => {
         const { editor, dragPointer, refusals } = createEraser([createTestPath()], { eraserMode });
         editor.setLayerLocked('layer-1', true);
 
@@ -215,7 +215,7 @@ describe.each(['whole', 'split'] as const)('in %s mode', (eraserMode) => {
 });
 
 describe('for any stroke and sweep in split mode', () => {
-    const erasure = fc
+    const arbitraryErasure = fc
         .tuple(
             arbitraryPath,
             fc.array(arbitraryPosition, { minLength: 1, maxLength: 4 }),
@@ -227,18 +227,18 @@ describe('for any stroke and sweep in split mode', () => {
             return {
                 path,
                 trail: trail.flat(),
-                reach: (eraserSize + path.strokeWidth) / 2,
+                cutRadius: (eraserSize + path.strokeWidth) / 2,
                 fragments: getPaths(),
             };
         });
 
     test('nothing remains under the sweep', async () => {
         await fc.assert(
-            fc.property(erasure, ({ trail, reach, fragments }) => {
+            fc.property(arbitraryErasure, ({ trail, cutRadius, fragments }) => {
                 const distances = fragments
                     .flatMap((path) => samplePath(path))
                     .map((point) => getPolylineDistance(trail, point));
-                expect(Math.min(...distances)).toBeGreaterThan(0.99 * reach);
+                expect(Math.min(...distances)).toBeGreaterThan(0.99 * cutRadius);
             }),
             PROPERTY_OPTIONS,
         );
@@ -246,9 +246,9 @@ describe('for any stroke and sweep in split mode', () => {
 
     test('nothing outside the sweep is lost', async () => {
         await fc.assert(
-            fc.property(erasure, ({ path, trail, reach, fragments }) => {
+            fc.property(arbitraryErasure, ({ path, trail, cutRadius, fragments }) => {
                 const outsidePoints = samplePath(path, 50).filter(
-                    (point) => getPolylineDistance(trail, point) > reach + 0.02,
+                    (point) => getPolylineDistance(trail, point) > cutRadius + 0.02,
                 );
                 expect(Math.max(...measureDistances(outsidePoints, fragments, 5))).toBeLessThan(
                     0.02,
@@ -260,7 +260,7 @@ describe('for any stroke and sweep in split mode', () => {
 
     test('every fragment lies on the original curve', async () => {
         await fc.assert(
-            fc.property(erasure, ({ path, fragments }) => {
+            fc.property(arbitraryErasure, ({ path, fragments }) => {
                 const points = fragments.flatMap((fragment) => samplePath(fragment, 10));
                 expect(Math.max(...measureDistances(points, [path], 5))).toBeLessThan(0.02);
             }),

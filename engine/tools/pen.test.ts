@@ -9,7 +9,7 @@ import {
 import { createTestPath, type Position } from '@/engine/testing/paths';
 import { createTestEditor } from '@/engine/testing/testEditor';
 
-const WOBBLY_LINE: Position[] = [
+const JITTERY_LINE: Position[] = [
     [100, 100],
     [150, 104],
     [200, 97],
@@ -28,7 +28,7 @@ test('a stroke goes to the active layer in the current style, without a fill', (
     editor.setActiveLayer('layer-3');
     editor.setStyle({ ...style, fillColor: '#FF0000' });
 
-    dragPointer(WOBBLY_LINE);
+    dragPointer(JITTERY_LINE);
 
     expect(getPaths()).toMatchObject([
         { ...style, kind: 'stroke', layerId: 'layer-3', fillColor: null },
@@ -97,17 +97,17 @@ test.each([7, 1e300])('a new stroke is above a path with z = %d', (z) => {
 
 test('the active stroke has the samples so far and the id of the path to come', () => {
     const { editor, pressPointer, sendEvent, getPaths } = createTestEditor();
-    pressPointer(WOBBLY_LINE);
+    pressPointer(JITTERY_LINE);
     const { activeStroke } = editor.overlay.getState();
 
     sendEvent('up', [300, 100]);
 
-    expect(activeStroke).toMatchObject({ pathId: getPaths()[0].id, points: WOBBLY_LINE.flat() });
+    expect(activeStroke).toMatchObject({ pathId: getPaths()[0].id, points: JITTERY_LINE.flat() });
 });
 
 test('a stroke is kept when its layer is locked while it is drawn', () => {
     const { editor, pressPointer, sendEvent, getPaths } = createTestEditor();
-    pressPointer(WOBBLY_LINE);
+    pressPointer(JITTERY_LINE);
 
     editor.setLayerLocked('layer-1', true);
     sendEvent('up', [300, 100]);
@@ -116,7 +116,7 @@ test('a stroke is kept when its layer is locked while it is drawn', () => {
 });
 
 describe('holding at the end of a stroke', () => {
-    const holdAfter = (positions: Position[]) => {
+    const holdPointerAfter = (positions: Position[]) => {
         const testEditor = createTestEditor();
         testEditor.pressPointer(positions);
         testEditor.sendEvent('hold', positions[positions.length - 1]);
@@ -124,7 +124,7 @@ describe('holding at the end of a stroke', () => {
     };
 
     test('snaps it to a line', () => {
-        const { sendEvent, getPaths } = holdAfter(WOBBLY_LINE);
+        const { sendEvent, getPaths } = holdPointerAfter(JITTERY_LINE);
 
         sendEvent('up', [302, 101]);
 
@@ -135,7 +135,7 @@ describe('holding at the end of a stroke', () => {
     });
 
     test('previews the shape in place of the stroke', () => {
-        const { editor } = holdAfter(traceEllipse([300, 300], [100, 50], 40));
+        const { editor } = holdPointerAfter(traceEllipse([300, 300], [100, 50], 40));
 
         expect(editor.overlay.getState()).toMatchObject({
             activeStroke: { isSnapped: true },
@@ -144,17 +144,17 @@ describe('holding at the end of a stroke', () => {
     });
 
     test('keeps the freehand stroke when the pointer moves on', () => {
-        const { sendEvent, getPaths } = holdAfter(WOBBLY_LINE);
+        const { sendEvent, getPaths } = holdPointerAfter(JITTERY_LINE);
 
         sendEvent('up', [300, 200]);
 
         expect(
-            measureFitError(toPoints([...WOBBLY_LINE, [300, 200]]), getPaths()),
+            measureFitError(toPoints([...JITTERY_LINE, [300, 200]]), getPaths()),
         ).toBeLessThanOrEqual(1);
     });
 
     test('leaves a dot a dot', () => {
-        const { sendEvent, getPaths } = holdAfter([[5, 5]]);
+        const { sendEvent, getPaths } = holdPointerAfter([[5, 5]]);
 
         sendEvent('up', [5, 5]);
 

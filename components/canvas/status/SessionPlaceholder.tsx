@@ -16,7 +16,7 @@ import LoadingState from '@/components/layout/LoadingState';
 
 type SessionPlaceholderProps = { session: DrawingSession };
 
-/** Stands in for a drawing that is still loading or cannot be shown. */
+/** The loading or error state of a `session` that has no document. */
 const SessionPlaceholder = ({ session }: SessionPlaceholderProps): ReactElement => {
     const formatMessage = useFormatMessage();
     const isOnline = useIsOnline();
