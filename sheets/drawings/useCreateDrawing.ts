@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { navigateToDrawing } from '@/util/navigation';
 
+import { createDrawing } from '@/api/actions/createDrawing';
 import { NetworkError } from '@/api/errors';
 import { createLayers } from '@/engine/document/layers';
 import type { Layer } from '@/engine/document/types';
-import { useCreateOfflineDrawing } from '@/hooks/mutations/useCreateOfflineDrawing';
-import { useCreateOnlineDrawing } from '@/hooks/mutations/useCreateOnlineDrawing';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePaywall } from '@/hooks/usePaywall';
@@ -25,15 +26,13 @@ export type DrawingCreation = {
 /** The two create actions, from the press to the open canvas. */
 export const useCreateDrawing = (): DrawingCreation => {
     const formatMessage = useFormatMessage();
-    const { auth, library, services } = useRuntime();
+    const { api, auth, library, services } = useRuntime();
     const { closeAllSheets } = useSheets();
     const { showError } = useToast();
     const isOnline = useIsOnline();
     const requireSignIn = useRequireSignIn();
     const { runWithPaywall } = usePaywall();
     const confirmAction = useConfirm();
-    const offlineCreation = useCreateOfflineDrawing();
-    const onlineCreation = useCreateOnlineDrawing();
 
     const findUnusedTitle = (): string => {
         const usedTitles = new Set(library.state.getState().drawings.map(({ title }) => title));
@@ -56,7 +55,7 @@ export const useCreateDrawing = (): DrawingCreation => {
     };
 
     const createOfflineDrawing = async (): Promise<void> =>
-        openDrawing(await offlineCreation.mutateAsync(buildEmptyDrawing()));
+        openDrawing(await library.createOfflineDrawing(buildEmptyDrawing()));
 
     const offerOfflineDrawing = async (): Promise<void> => {
         const isAccepted = await confirmAction({
@@ -74,7 +73,7 @@ export const useCreateDrawing = (): DrawingCreation => {
         const request = { id: services.generateId(), ...buildEmptyDrawing() };
         try {
             await runWithPaywall(async () => {
-                await onlineCreation.mutateAsync(request);
+                await library.recordOnlineDrawing(await createDrawing(api, request));
                 await openDrawing(request.id);
             });
         } catch (error) {
@@ -83,9 +82,13 @@ export const useCreateDrawing = (): DrawingCreation => {
         }
     };
 
+    // Each mutation spans its whole flow, so its button stays disabled during sign-in too.
+    const offlineCreation = useMutation({ mutationFn: createOfflineDrawing, onError: showError });
+    const onlineCreation = useMutation({ mutationFn: createOnlineDrawing, onError: showError });
+
     return {
-        onCreateOffline: () => void createOfflineDrawing().catch(showError),
-        onCreateOnline: () => void createOnlineDrawing().catch(showError),
+        onCreateOffline: () => offlineCreation.mutate(),
+        onCreateOnline: () => onlineCreation.mutate(),
         isCreatingOffline: offlineCreation.isPending,
         isCreatingOnline: onlineCreation.isPending,
     };

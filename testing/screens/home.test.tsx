@@ -1,11 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getHeadKey } from '@/sync/storage/keys';
 import { createFakeStorage } from '@/sync/testing/fakeStorage';
 import { buildMember, buildRemoteDrawing } from '@/testing/builders';
 import type { RouteHandler } from '@/testing/fakeHttpServer';
-import { fillField, pressButton } from '@/testing/queries';
+import { pressButton } from '@/testing/queries';
 import { renderApp, startApp } from '@/testing/renderApp';
+import { completeSignIn, SIGN_IN_HANDLERS } from '@/testing/signIn';
 import { commitStroke } from '@/testing/strokes';
 
 const member = buildMember();
@@ -103,20 +104,28 @@ describe('creating', () => {
 
     it('leads a guest through sign-in and then opens the new online drawing', async () => {
         const { server, getPathname } = await renderApp('/', {
-            handlers: {
-                'POST /auth/request-code': () => undefined,
-                'POST /auth/verify': () => ({ token: 'new-token', user: member }),
-                'POST /drawings': handleCreateDrawing,
-            },
+            handlers: { ...SIGN_IN_HANDLERS, 'POST /drawings': handleCreateDrawing },
         });
 
         await pressButton('New online drawing');
-        await fillField('Email', member.email);
-        await pressButton('Send code');
-        await fillField('6-digit code', '123456');
+        await completeSignIn();
 
         await waitFor(() => expect(getPathname()).toMatch(/^\/drawings\//));
         expect(server.getRequests('POST /drawings')).toMatchObject([{ token: 'new-token' }]);
+    });
+
+    it('creates one online drawing for a double tap before sign-in', async () => {
+        const { server, getPathname } = await renderApp('/', {
+            handlers: { ...SIGN_IN_HANDLERS, 'POST /drawings': handleCreateDrawing },
+        });
+        const button = screen.getByRole('button', { name: 'New online drawing' });
+
+        await userEvent.press(button);
+        await userEvent.press(button);
+        await completeSignIn();
+
+        await waitFor(() => expect(getPathname()).toMatch(/^\/drawings\//));
+        expect(server.getRequests('POST /drawings')).toHaveLength(1);
     });
 
     it('creates nothing when the guest leaves sign-in', async () => {
