@@ -40,11 +40,13 @@ describe('query cache', () => {
 
     it('is erased from storage at sign-out', async () => {
         const { auth, services } = await startWithCachedQuery();
+        const cacheKey = `query-cache:${member.id}`;
+        expect(await services.storage.getAllKeys()).toContain(cacheKey);
 
         await auth.endSession();
         await jest.advanceTimersByTimeAsync(2 * PERSIST_THROTTLE_MS);
 
-        expect(await services.storage.getAllKeys()).not.toContain(`query-cache:${member.id}`);
+        expect(await services.storage.getAllKeys()).not.toContain(cacheKey);
     });
 });
 

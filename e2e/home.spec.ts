@@ -34,9 +34,7 @@ const renameDrawing = async (page: Page, title: string, newTitle: string) => {
 
 const listDrawings = async ({ api }: Account) => (await getData(api.GET('/drawings'))).items;
 
-test('acceptance 1: a fresh install shows the empty state and both create buttons', async ({
-    guest,
-}) => {
+test('a fresh install shows the empty state and both create buttons', async ({ guest }) => {
     await expect(guest.getByText('No drawings yet')).toBeVisible();
     await expect(getButton(guest, 'New offline drawing')).toBeVisible();
     await expect(getButton(guest, 'New online drawing')).toBeVisible();

@@ -1,6 +1,5 @@
 import type { Page, Route } from '@playwright/test';
 
-import { createOnlineDrawing, joinDrawing } from '@/e2e/testing/accounts';
 import { expectColor, expectInk, readColors } from '@/e2e/testing/canvasPixels';
 import {
     chooseMenuItem,
@@ -10,7 +9,7 @@ import {
 } from '@/e2e/testing/canvasScreen';
 import { drawLine, type Position } from '@/e2e/testing/canvasTouches';
 import { exportDrawing } from '@/e2e/testing/exportFile';
-import { expect, test, type Member } from '@/e2e/testing/fixtures';
+import { expect, test } from '@/e2e/testing/fixtures';
 import { addImage, createImageFile, pickImage } from '@/e2e/testing/images';
 import { getButton, getDrawingCard, getSheet } from '@/e2e/testing/screens';
 
@@ -18,7 +17,7 @@ const LEFT_HALF: Position = [140, 422];
 const LEFT_COLOR = '#00AA00';
 const UPLOAD_URL = '**/drawings/*/images';
 
-const openSharedDrawing = async (...members: Member[]) => {
+const openDrawingForMembers = async (...members: Member[]) => {
     const drawing = await createOnlineDrawing(members[0]);
     for (const member of members) {
         await joinDrawing(member, drawing);
@@ -51,7 +50,7 @@ test('an image in an offline drawing survives a restart', async ({ guest }) => {
 
 test('a downloaded image stays available offline', async ({ createMember }) => {
     const [ada, ben] = [await createMember(), await createMember()];
-    await openSharedDrawing(ada, ben);
+    await openDrawingForMembers(ada, ben);
     await addImage(ada.page);
     await expectColor(ben.page, LEFT_HALF, LEFT_COLOR);
 
@@ -118,7 +117,7 @@ test('a text file named .jpg is refused as damaged', async ({ guest }) => {
 });
 
 test('a failed upload removes its placeholder and shows a toast', async ({ member }) => {
-    await openSharedDrawing(member);
+    await openDrawingForMembers(member);
     const upload = await interceptUpload(member.page);
     await expect(getUploadProgress(member.page)).toBeVisible();
 
@@ -130,7 +129,7 @@ test('a failed upload removes its placeholder and shows a toast', async ({ membe
 
 test('an upload completes after its user has left Canvas', async ({ createMember }) => {
     const [ada, ben] = [await createMember(), await createMember()];
-    await openSharedDrawing(ada, ben);
+    await openDrawingForMembers(ada, ben);
     const upload = await interceptUpload(ada.page);
     await getButton(ada.page, 'Back').tap();
     await expect(getButton(ada.page, 'Add image')).toBeHidden();
@@ -142,7 +141,7 @@ test('an upload completes after its user has left Canvas', async ({ createMember
 
 test('exporting offline without a downloaded image shows a message', async ({ createMember }) => {
     const [ada, ben] = [await createMember(), await createMember()];
-    await openSharedDrawing(ada, ben);
+    await openDrawingForMembers(ada, ben);
     await ben.page.route(`${UPLOAD_URL}/*`, (route) => route.abort());
     const download = ben.page.waitForRequest(`${UPLOAD_URL}/*`);
     await addImage(ada.page);

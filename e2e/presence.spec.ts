@@ -28,9 +28,7 @@ const startStroke = async (page: Page) => {
     return touchscreen;
 };
 
-test('acceptance 12: the compass resets a three-finger rotation, and no edit is sent', async ({
-    openPhone,
-}) => {
+test('the compass resets a three-finger rotation, and no edit is sent', async ({ openPhone }) => {
     const { drawing, owner, editor } = await openSharedDrawing(openPhone);
 
     await rotateCanvas(owner.page, [195, 422], 60);

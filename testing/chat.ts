@@ -4,13 +4,13 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@/api/types';
 import { pressButton } from '@/testing/queries';
 import {
-    advanceTime,
     bo,
     buildPage,
     DRAWING_ID,
     DRAWING_PATH,
     renderSharedDrawing,
 } from '@/testing/sharedDrawing';
+import { advanceTime } from '@/testing/timers';
 
 export const HISTORY_ROUTE = `GET ${DRAWING_PATH}/messages`;
 
@@ -28,11 +28,11 @@ export const buildMessage = (sequenceNumber: number, text: string, author = bo):
 });
 
 /** `history` is ordered as the server returns it, newest first. */
-export const renderCanvas = (history: ChatMessage[] = []) =>
+export const renderCanvasWithChat = (history: ChatMessage[] = []) =>
     renderSharedDrawing({ handlers: { [HISTORY_ROUTE]: () => buildPage(history) } });
 
 export const openChat = async (history?: ChatMessage[]) => {
-    const app = await renderCanvas(history);
+    const app = await renderCanvasWithChat(history);
     await pressButton(/^Chat/);
     return app;
 };

@@ -13,6 +13,7 @@ import { buildLayers, buildRemoteDrawing } from '@/testing/builders';
 import { createFakeHttpServer, type RouteHandler } from '@/testing/fakeHttpServer';
 import type { FakeRealtime } from '@/testing/fakeRealtime';
 import { createFakeServices } from '@/testing/fakeServices';
+import { advanceTime } from '@/testing/timers';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -46,7 +47,7 @@ export const startApp = async ({ member, handlers, services: overrides }: AppOpt
             <AppProviders runtime={runtime}>{children}</AppProviders>
         );
         const { getPathname } = await renderRouter(routes, { initialUrl, wrapper: Providers });
-        await act(() => jest.advanceTimersByTimeAsync(0));
+        await advanceTime(0);
         return { getPathname };
     };
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import type { Layer, PathRecord } from '@/engine/document/types';
@@ -61,16 +61,4 @@ export const renderOfflineCanvas = async (paths: PathRecord[] = []) => {
 export const renderOnlineCanvas = async (fields: Partial<Schemas['Drawing']> = {}) => {
     const app = await startApp({ member: buildMember() });
     return renderCanvas(app, (await app.addOnlineDrawing(fields)).id);
-};
-
-/** Presses the last radio named `name`, which is the one in the topmost sheet. */
-export const chooseOption = async (name: string | RegExp) =>
-    userEvent.press((await screen.findAllByRole('radio', { name })).at(-1)!);
-
-/** Drags the slider named `label` through `values`. */
-export const dragSlider = async (label: string, ...values: number[]) => {
-    const slider = screen.getByLabelText(label);
-    await fireEvent(slider, 'slidingStart');
-    for (const value of values) await fireEvent(slider, 'valueChange', value);
-    await fireEvent(slider, 'slidingComplete', values.at(-1));
 };

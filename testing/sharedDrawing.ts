@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/types';
@@ -7,6 +6,7 @@ import type { DeviceServices } from '@/services/types';
 import { buildMember, buildRemoteDrawing } from '@/testing/builders';
 import type { RouteHandler } from '@/testing/fakeHttpServer';
 import { startApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 export const DRAWING_ID = randomUUID();
 /** The drawing's path in the API and in the router. */
@@ -47,9 +47,6 @@ export const createBlockHandlers = ({ isBlocked = false } = {}): Record<string, 
         isBlocked = false;
     },
 });
-
-export const advanceTime = (durationMs: number) =>
-    act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 export type SharedDrawingOptions = {
     url?: string;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { durations } from '@/util/theme';
 
@@ -6,6 +6,7 @@ import type { Toast } from '@/context/ToastContext';
 import { useToast } from '@/hooks/useToast';
 import { pressButton } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 import TextButton from '@/components/controls/TextButton';
 
@@ -23,7 +24,7 @@ const renderToast = async (toast: Toast) => {
 it('hides a toast after its duration', async () => {
     const message = await renderToast({ message: 'Saved' });
 
-    await act(() => jest.advanceTimersByTimeAsync(durations.toast));
+    await advanceTime(durations.toast);
 
     expect(message).not.toBeOnTheScreen();
 });

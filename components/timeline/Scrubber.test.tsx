@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { dragSlider } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
-import { dragSlider } from '@/testing/renderCanvas';
 
 import Scrubber from '@/components/timeline/Scrubber';
 

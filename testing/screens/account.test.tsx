@@ -5,6 +5,7 @@ import { createErrorHandler, type RouteHandler } from '@/testing/fakeHttpServer'
 import { fillField, pressButton } from '@/testing/queries';
 import { renderApp, TEST_TOKEN } from '@/testing/renderApp';
 import { commitStroke } from '@/testing/strokes';
+import { advanceTime } from '@/testing/timers';
 
 const member = buildMember();
 
@@ -74,7 +75,7 @@ describe('signing out', () => {
         await signOut();
 
         await act(() => server.setOnline(true));
-        await act(() => jest.advanceTimersByTimeAsync(5000));
+        await advanceTime(5000);
 
         expect(server.getRequests('POST /auth/sign-out')).toMatchObject([{ token: TEST_TOKEN }]);
     });

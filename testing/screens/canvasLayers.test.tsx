@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/testing/queries';
-import { chooseOption, renderOfflineCanvas, renderOnlineCanvas } from '@/testing/renderCanvas';
+import { chooseOption, fillField, pressButton } from '@/testing/queries';
+import { renderOfflineCanvas, renderOnlineCanvas } from '@/testing/renderCanvas';
 
 const renderLayersSheet = async () => {
     const canvas = await renderOfflineCanvas();
@@ -14,10 +14,15 @@ const getListedNames = () =>
         .getAllByRole('radio', { name: /^Layer/ })
         .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 
-it('lists five layers from the top down and marks the active one', async () => {
+it('lists five layers from the top down', async () => {
     await renderLayersSheet();
 
     expect(getListedNames()).toEqual(['Layer 5', 'Layer 4', 'Layer 3', 'Layer 2', 'Layer 1']);
+});
+
+it('marks the active layer', async () => {
+    await renderLayersSheet();
+
     expect(screen.getByRole('radio', { name: 'Layer 1' })).toBeChecked();
 });
 

@@ -2,14 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { unpackAnchors } from '@/engine/geometry/packing';
 import { createTestPath, createTestSquare } from '@/engine/testing/paths';
-import { fillField, pressButton } from '@/testing/queries';
+import { chooseOption, dragSlider, fillField, pressButton } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
-import {
-    chooseOption,
-    dragSlider,
-    renderCanvas,
-    renderOfflineCanvas,
-} from '@/testing/renderCanvas';
+import { renderCanvas, renderOfflineCanvas } from '@/testing/renderCanvas';
 
 describe('pen', () => {
     it('draws with the chosen swatch, width and opacity', async () => {
@@ -62,14 +57,22 @@ describe('history', () => {
         expect(screen.getByRole('button', { name: 'Redo' })).toBeDisabled();
     });
 
-    it('undoes and redoes a stroke', async () => {
+    it('undoes a stroke', async () => {
         const canvas = await renderOfflineCanvas();
         await canvas.drawLine();
 
         await pressButton('Undo');
+
         expect(canvas.getPaths()).toHaveLength(0);
+    });
+
+    it('redoes a stroke', async () => {
+        const canvas = await renderOfflineCanvas();
+        await canvas.drawLine();
+        await pressButton('Undo');
 
         await pressButton('Redo');
+
         expect(canvas.getPaths()).toHaveLength(1);
     });
 });
@@ -191,7 +194,7 @@ describe('selection', () => {
         expect(canvas.getPaths().map(({ kind }) => kind)).toEqual(expectedKinds);
     });
 
-    it('restyles the selection and leaves the pen’s style alone', async () => {
+    it('restyles only the selection', async () => {
         const canvas = await renderWithSelection();
         const penStyle = canvas.editor.state.getState().style;
 

@@ -6,7 +6,7 @@ import {
     openChat,
     receiveMessage,
     reconnectSocket,
-    renderCanvas,
+    renderCanvasWithChat,
 } from '@/testing/chat';
 import { createErrorHandler } from '@/testing/fakeHttpServer';
 import { pressButton } from '@/testing/queries';
@@ -124,7 +124,7 @@ describe('history', () => {
 
 describe('unread count', () => {
     it('counts stored and live messages', async () => {
-        const app = await renderCanvas([buildMessage(3, 'Stored')]);
+        const app = await renderCanvasWithChat([buildMessage(3, 'Stored')]);
 
         await receiveMessage(app, buildMessage(9, 'Live'));
 
@@ -132,7 +132,7 @@ describe('unread count', () => {
     });
 
     it('starts after the user’s own last message', async () => {
-        await renderCanvas([
+        await renderCanvasWithChat([
             buildMessage(3, 'After'),
             buildMessage(2, 'Mine', ada),
             buildMessage(1, 'Before'),

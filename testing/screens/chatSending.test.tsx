@@ -6,7 +6,8 @@ import { ServerError } from '@/sync/serverError';
 import { buildMessage, HISTORY_ROUTE, openChat, reconnectSocket } from '@/testing/chat';
 import { fillField, pressButton } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
-import { ada, advanceTime, buildPage, DRAWING_ID, DRAWING_PATH } from '@/testing/sharedDrawing';
+import { ada, buildPage, DRAWING_ID, DRAWING_PATH } from '@/testing/sharedDrawing';
+import { advanceTime } from '@/testing/timers';
 
 const buildOwnMessage = ({ id, text }: Schemas['SendMessageRequest']) => ({
     ...buildMessage(100, text, ada),
@@ -67,7 +68,7 @@ describe('composer', () => {
 });
 
 describe('sending', () => {
-    it('sends the trimmed text and clears the field', async () => {
+    it('sends the trimmed text', async () => {
         const { realtime } = await openChat();
         const handleSend = jest.fn(buildOwnMessage);
         realtime.setHandler('chat:send', handleSend);
@@ -79,6 +80,14 @@ describe('sending', () => {
             drawingId: DRAWING_ID,
             text: 'Hello',
         });
+    });
+
+    it('clears the field', async () => {
+        const { realtime } = await openChat();
+        realtime.setHandler('chat:send', buildOwnMessage);
+
+        await sendText('Hello');
+
         expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
     });
 

@@ -8,7 +8,6 @@ import { fillField, pressButton } from '@/testing/queries';
 import { renderApp, startApp } from '@/testing/renderApp';
 import {
     ada,
-    advanceTime,
     bo,
     buildPage,
     createBlockHandlers,
@@ -16,6 +15,7 @@ import {
     DRAWING_PATH,
 } from '@/testing/sharedDrawing';
 import { completeSignIn, SIGN_IN_HANDLERS } from '@/testing/signIn';
+import { advanceTime } from '@/testing/timers';
 
 const OFFLINE_BANNER = 'Connect to browse community drawings';
 

@@ -5,7 +5,6 @@ import { buildMember } from '@/testing/builders';
 import { fillField, pressButton } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
 import {
-    advanceTime,
     bo,
     buildPage,
     buildParticipant,
@@ -14,6 +13,7 @@ import {
     renderSharedDrawing,
     type SharedDrawingOptions,
 } from '@/testing/sharedDrawing';
+import { advanceTime } from '@/testing/timers';
 
 const UPDATE_ROUTE = `PATCH ${DRAWING_PATH}`;
 const PARTICIPANTS_ROUTE = `GET ${DRAWING_PATH}/participants`;

@@ -4,6 +4,7 @@ import type { PathRecord } from '@/engine/document/types';
 import { createTestImage, createTestPath, TEST_LAYERS } from '@/engine/testing/paths';
 import { pressButton } from '@/testing/queries';
 import { startWithOfflineDrawing } from '@/testing/renderCanvas';
+import { advanceTime } from '@/testing/timers';
 
 const LAYERS = TEST_LAYERS.map((layer) => ({ ...layer, visible: layer.id !== 'layer-2' }));
 const VISIBLE_PATH = createTestPath({ id: 'visible' });
@@ -37,8 +38,7 @@ const renderExport = async (paths: PathRecord[]) => {
 /** Starts an export whose file write lasts until `finishWrite` is called. */
 const startSlowExport = async () => {
     const { files, sharing } = await renderExport([VISIBLE_PATH]);
-    let finishWrite = () => {};
-    const write = new Promise<void>((resolve) => (finishWrite = resolve));
+    const { promise: write, resolve: finishWrite } = Promise.withResolvers<void>();
     jest.spyOn(files, 'writeText').mockReturnValue(write);
     await pressButton('Share SVG');
     return { sharing, finishWrite };
@@ -54,13 +54,16 @@ it('shows a preview with the size of the file', async () => {
     expect(screen.getByText('104 × 4 px · 1 layer')).toBeOnTheScreen();
 });
 
-it('shares the visible layers in a file named after the drawing', async () => {
+it('shares only the visible layers', async () => {
     const { shareFile } = await renderExport([VISIBLE_PATH, HIDDEN_PATH]);
 
-    const { path, svg } = await shareFile();
+    expect((await shareFile()).svg.match(/<g /g)).toHaveLength(1);
+});
 
-    expect(path).toBe('exports/Sketch.svg');
-    expect(svg.match(/<g /g)).toHaveLength(1);
+it('names the file after the drawing', async () => {
+    const { shareFile } = await renderExport([VISIBLE_PATH]);
+
+    expect((await shareFile()).path).toBe('exports/Sketch.svg');
 });
 
 it('includes hidden layers on request', async () => {
@@ -124,7 +127,7 @@ it('opens no share sheet after the user has left', async () => {
 
     await pressButton('Back');
     finishWrite();
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(sharing.shareSvgFile).not.toHaveBeenCalled();
 });

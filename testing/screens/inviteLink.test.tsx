@@ -5,8 +5,9 @@ import { buildRemoteDrawing } from '@/testing/builders';
 import { createErrorHandler, type RouteHandler } from '@/testing/fakeHttpServer';
 import { pressButton } from '@/testing/queries';
 import { renderApp } from '@/testing/renderApp';
-import { ada, advanceTime, renderSharedDrawing } from '@/testing/sharedDrawing';
+import { ada, renderSharedDrawing } from '@/testing/sharedDrawing';
 import { completeSignIn, SIGN_IN_HANDLERS } from '@/testing/signIn';
+import { advanceTime } from '@/testing/timers';
 
 const invitedDrawing = buildRemoteDrawing({ title: 'Meadow', role: 'editor' });
 const expectedPathname = `/drawings/${invitedDrawing.id}`;

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/testing/queries';
+import { chooseOption, fillField, pressButton } from '@/testing/queries';
 import { renderApp } from '@/testing/renderApp';
-import { chooseOption, renderOfflineCanvas } from '@/testing/renderCanvas';
+import { renderOfflineCanvas } from '@/testing/renderCanvas';
 
 const SEA = { id: 'sea', name: 'Sea', swatches: ['#003049', '#0077B6', '#90E0EF'] };
 

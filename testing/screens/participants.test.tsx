@@ -3,7 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { createErrorHandler } from '@/testing/fakeHttpServer';
 import { fillField, pressButton } from '@/testing/queries';
 import {
-    advanceTime,
     bo,
     buildParticipant,
     DRAWING_ID,
@@ -11,6 +10,7 @@ import {
     renderSharedDrawing,
     type SharedDrawingOptions,
 } from '@/testing/sharedDrawing';
+import { advanceTime } from '@/testing/timers';
 
 const PARTICIPANT_PATH = `${DRAWING_PATH}/participants/${bo.id}`;
 

@@ -1,9 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember } from '@/testing/builders';
 import { createErrorHandler } from '@/testing/fakeHttpServer';
 import { pressButton } from '@/testing/queries';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 const member = buildMember();
 
@@ -78,7 +79,7 @@ describe('suspended account', () => {
             handlers: { 'GET /me': () => member },
         });
 
-        await act(() => jest.advanceTimersByTimeAsync(0));
+        await advanceTime(0);
 
         expect(auth.getState().status).toBe('signedIn');
     });

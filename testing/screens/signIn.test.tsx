@@ -4,6 +4,7 @@ import { buildMember } from '@/testing/builders';
 import { createErrorHandler, type RouteHandler } from '@/testing/fakeHttpServer';
 import { fillField, pressButton } from '@/testing/queries';
 import { renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/timers';
 
 const member = buildMember();
 
@@ -121,7 +122,7 @@ describe('code step', () => {
         const { server } = await openSignIn();
         await submitEmail();
         await screen.findByText('Check your email');
-        await act(() => jest.advanceTimersByTimeAsync(31_000));
+        await advanceTime(31_000);
 
         await pressButton('Send a new code');
 

@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTimelinePage } from '@/sync/testing/timelinePages';
 import { buildMember } from '@/testing/builders';
 import { createErrorHandler, type RouteHandler } from '@/testing/fakeHttpServer';
-import { pressButton } from '@/testing/queries';
+import { dragSlider, pressButton } from '@/testing/queries';
 import { startApp } from '@/testing/renderApp';
-import { dragSlider } from '@/testing/renderCanvas';
+import { advanceTime } from '@/testing/timers';
 
 const renderTimeline = async (handler: RouteHandler) => {
     const app = await startApp({ member: buildMember({ isPro: true }) });
@@ -64,7 +64,7 @@ it('stops playing at the last change', async () => {
     await renderHistory();
     await pressButton('Play');
 
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(screen.getByText('Change 3 of 3')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
