@@ -4,10 +4,11 @@ import { expectColor, expectInk, readColors } from '@/e2e/testing/canvasPixels';
 import {
     chooseMenuItem,
     expectSynced,
+    getOption,
     openDrawing,
     openNewOfflineDrawing,
 } from '@/e2e/testing/canvasScreen';
-import { drawLine, type Position } from '@/e2e/testing/canvasTouches';
+import { drawLine, pinchCanvas, rotateCanvas, type Position } from '@/e2e/testing/canvasTouches';
 import { exportDrawing } from '@/e2e/testing/exportFile';
 import { expect, test } from '@/e2e/testing/fixtures';
 import { addImage, createImageFile, pickImage } from '@/e2e/testing/images';
@@ -71,6 +72,16 @@ test('a stroke shows through the transparent part of an image', async ({ guest }
     await expectColor(guest, [250, 400], '#FFFFFF');
 });
 
+test('an image is added upright on a zoomed and rotated canvas', async ({ guest }) => {
+    await openNewOfflineDrawing(guest);
+    await pinchCanvas(guest, [195, 400], 2);
+    await rotateCanvas(guest, [195, 400], 120);
+
+    await addImage(guest);
+
+    await expectColor(guest, LEFT_HALF, LEFT_COLOR);
+});
+
 test('a large image is downscaled to a long edge of 4096 px', async ({ guest }) => {
     await openNewOfflineDrawing(guest);
 
@@ -88,6 +99,19 @@ test("an image appears in an offline drawing's thumbnail", async ({ guest }) => 
     const card = getDrawingCard(guest, 'Drawing 1');
     await expect
         .poll(async () => readColors(guest, (await card.boundingBox())!))
+        .toContain(LEFT_COLOR);
+});
+
+test("an image appears in its layer's thumbnail", async ({ guest }) => {
+    await openNewOfflineDrawing(guest);
+    await addImage(guest);
+
+    await getButton(guest, 'Layers').tap();
+
+    const row = getOption(guest, 'Layer 1');
+    await expect(row).toBeInViewport({ ratio: 1 });
+    await expect
+        .poll(async () => readColors(guest, (await row.boundingBox())!))
         .toContain(LEFT_COLOR);
 });
 

@@ -5,10 +5,10 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Layer, ReadonlyDocument } from '@/engine/document/types';
-import type { Editor } from '@/engine/editor/types';
+import type { Layer } from '@/engine/document/types';
 import { colors, spacing } from '@/util/theme';
 
+import type { OpenCanvas } from '@/hooks/canvas/types';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useStore } from '@/hooks/useStore';
 
@@ -17,9 +17,10 @@ import AppText from '@/components/controls/AppText';
 import IconButton from '@/components/controls/IconButton';
 import Touchable from '@/components/controls/Touchable';
 
-type LayerRowProps = { document: ReadonlyDocument; editor: Editor; layer: Layer };
+type LayerRowProps = { canvas: OpenCanvas; layer: Layer };
 
-const LayerRow = ({ document, editor, layer }: LayerRowProps): ReactElement => {
+const LayerRow = ({ canvas, layer }: LayerRowProps): ReactElement => {
+    const { editor } = canvas;
     const { id, name, visible, locked } = layer;
     const formatMessage = useFormatMessage();
     const isReadOnly = useStore(editor.state, (state) => state.isReadOnly);
@@ -34,7 +35,7 @@ const LayerRow = ({ document, editor, layer }: LayerRowProps): ReactElement => {
                 onPress={() => editor.setActiveLayer(id)}
                 style={styles.layer}
             >
-                <LayerThumbnail document={document} layer={layer} />
+                <LayerThumbnail canvas={canvas} layer={layer} />
                 <View style={styles.labels}>
                     <AppText
                         variant="row"

@@ -2,9 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import type { Layer, ReadonlyDocument } from '@/engine/document/types';
+import type { Layer } from '@/engine/document/types';
 import { colors, opacities, radii, sizes } from '@/util/theme';
 
+import type { OpenCanvas } from '@/hooks/canvas/types';
 import { usePreviewSvg } from '@/hooks/usePreviewSvg';
 
 const SIZE = { width: 60, height: sizes.touchTarget };
@@ -18,11 +19,11 @@ const PREVIEW_OPTIONS = {
     hasBackground: false,
 };
 
-type LayerThumbnailProps = { document: ReadonlyDocument; layer: Layer };
+type LayerThumbnailProps = { canvas: OpenCanvas; layer: Layer };
 
-const LayerThumbnail = ({ document, layer }: LayerThumbnailProps): ReactElement => {
+const LayerThumbnail = ({ canvas, layer }: LayerThumbnailProps): ReactElement => {
     const options = useMemo(() => ({ ...PREVIEW_OPTIONS, layerId: layer.id }), [layer.id]);
-    const svg = usePreviewSvg(document, options);
+    const svg = usePreviewSvg(canvas.document, canvas.session.images, options);
 
     return (
         <View aria-hidden style={[styles.frame, !layer.visible && styles.hidden]}>

@@ -10,7 +10,6 @@ import type { Size } from '@/engine/viewport/camera';
 import { colors, radii, spacing } from '@/util/theme';
 
 import { usePreviewSvg } from '@/hooks/usePreviewSvg';
-import { useServices } from '@/hooks/useServices';
 import type { DrawingImages } from '@/sync/session/types';
 
 import Checkerboard from '@/components/export/Checkerboard';
@@ -44,22 +43,16 @@ const ExportPreview = ({
     hasHiddenLayers,
     hasBackground,
 }: ExportPreviewProps): ReactElement => {
-    const { files } = useServices();
     const options = useMemo(
         () => ({
             ...getSvgSize(document, hasHiddenLayers),
             padding: PADDING,
             hasBackground: false,
             hasHiddenLayers,
-            loadImageHref: (url: string) =>
-                images
-                    .loadImageFile(url)
-                    .then(files.readImagePreview)
-                    .catch(() => null),
         }),
-        [document, hasHiddenLayers, images, files],
+        [document, hasHiddenLayers],
     );
-    const svg = usePreviewSvg(document, options);
+    const svg = usePreviewSvg(document, images, options);
 
     return (
         <View accessible role="img" aria-label={label} style={styles.frame}>

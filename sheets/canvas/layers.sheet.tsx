@@ -18,9 +18,8 @@ import RowGroup from '@/components/controls/RowGroup';
 import SheetFrame from '@/components/layout/SheetFrame';
 import RenameLayerSheet from '@/sheets/canvas/renameLayer.sheet';
 
-type LayersSheetProps = Pick<OpenCanvas, 'document' | 'editor'>;
-
-const LayersSheet = ({ document, editor }: LayersSheetProps): ReactElement => {
+const LayersSheet = ({ canvas }: { canvas: OpenCanvas }): ReactElement => {
+    const { document, editor } = canvas;
     const formatMessage = useFormatMessage();
     const { openSheet } = useSheets();
     const layers = useLayers(document);
@@ -31,7 +30,7 @@ const LayersSheet = ({ document, editor }: LayersSheetProps): ReactElement => {
         <SheetFrame title={formatMessage('layers.title')}>
             <RowGroup>
                 {[...layers].reverse().map((layer) => (
-                    <LayerRow key={layer.id} document={document} editor={editor} layer={layer} />
+                    <LayerRow key={layer.id} canvas={canvas} layer={layer} />
                 ))}
             </RowGroup>
             {activeLayer && !isReadOnly && (

@@ -46,7 +46,7 @@ const Workspace = ({ session, document, editor }: Omit<OpenCanvas, 'camera'>): R
             session={session}
             onOpenParticipants={() => void openSheet(ParticipantsSheet, { session, camera })}
             onOpenChat={() => void openSheet(ChatSheet, { session })}
-            onOpenLayers={() => void openSheet(LayersSheet, { document, editor })}
+            onOpenLayers={() => void openSheet(LayersSheet, { canvas })}
             onOpenMenu={() => void openSheet(CanvasMenuSheet, { session, camera })}
         />
     );
