@@ -66,10 +66,9 @@ test('a restored drawing holds the paths of the selected moment', async ({ membe
     expect((await exportDrawing(member.page)).match(/<path /g)).toHaveLength(2);
 });
 
-test('buying Pro from the Timeline loads the history', async ({ member }) => {
+test('buying Pro from the menu’s Timeline row loads the history', async ({ member }) => {
     await drawInTurns([member]);
     await chooseMenuItem(member.page, 'Timeline');
-    await getButton(member.page, 'Get Pro').tap();
 
     await buyPro(member.page);
 

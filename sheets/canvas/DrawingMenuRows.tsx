@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 
 import { useAuth } from '@/hooks/useAuth';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
+import { usePaywall } from '@/hooks/usePaywall';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { useSheets } from '@/hooks/useSheets';
 import type { DrawingSummary } from '@/sync/library/types';
@@ -33,11 +34,17 @@ const DrawingMenuRows = ({ drawing, isShared }: DrawingMenuRowsProps): ReactElem
     const { user } = useAuth();
     const { openSheet, closeSheet } = useSheets();
     const requireSignIn = useRequireSignIn();
+    const { requirePro } = usePaywall();
 
     const runAfterClosing = (runAction: () => unknown): void => void closeSheet().then(runAction);
 
-    const openScreen = (name: 'export' | 'timeline' | 'settings'): void =>
+    const openScreen = (name: 'export' | 'settings'): void =>
         runAfterClosing(() => router.navigate(`/drawings/${drawingId}/${name}`));
+
+    const openTimeline = async (): Promise<void> => {
+        const hasPro = user?.isPro || (await requirePro('pro_required'));
+        if (hasPro) router.navigate(`/drawings/${drawingId}/timeline`);
+    };
 
     const openMoveOnline = async (): Promise<void> => {
         if (await requireSignIn()) await openSheet(MoveOnlineSheet, { drawingId, title });
@@ -64,7 +71,7 @@ const DrawingMenuRows = ({ drawing, isShared }: DrawingMenuRowsProps): ReactElem
                     icon={RotateCcwClock}
                     label={formatMessage('canvasMenu.timeline')}
                     trailing={!user?.isPro && <Badge label={formatMessage('account.plan.pro')} />}
-                    onPress={() => openScreen('timeline')}
+                    onPress={() => runAfterClosing(openTimeline)}
                 />
             )}
             {isShared && drawing.role === 'owner' && (

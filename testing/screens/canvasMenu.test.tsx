@@ -46,6 +46,15 @@ it('opens Export', async () => {
     await waitFor(() => expect(canvas.getPathname()).toBe(`/drawings/${canvas.drawingId}/export`));
 });
 
+it('opens the Paywall when a free member chooses Timeline', async () => {
+    await renderOnlineCanvas();
+
+    await pressButton('Menu');
+    await pressButton('Timeline');
+
+    expect(await screen.findByText('The timeline is part of Pro.')).toBeOnTheScreen();
+});
+
 it('returns to Home after leaving a joined drawing', async () => {
     const { server, auth, drawingId, getPathname } = await renderOnlineCanvas({ role: 'editor' });
     server.setHandler(
