@@ -9,10 +9,14 @@ import { useFormatMessage } from '@/hooks/useFormatMessage';
 
 import TextField from '@/components/controls/TextField';
 
-const PANEL_WINDOW_HEIGHT_RATIO = 0.19;
+const MAX_PANEL_HEIGHT = 260;
+/** At the default text size. With larger text, `action` wraps to a line of its own. */
+const MIN_HEX_FIELD_WIDTH = 150;
 
 type ColorMixerProps = {
     input: ColorInput;
+    /** The saturation panel grows from this height into the parent's free space. */
+    minPanelHeight: number;
     /** Called by the keyboard's Done key. */
     onSubmit: () => void;
     /** A control beside the hex field. */
@@ -20,9 +24,9 @@ type ColorMixerProps = {
 };
 
 /** A colour picker and a hex field that follow each other. */
-const ColorMixer = ({ input, onSubmit, action }: ColorMixerProps): ReactElement => {
+const ColorMixer = ({ input, minPanelHeight, onSubmit, action }: ColorMixerProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const panelHeight = useWindowDimensions().height * PANEL_WINDOW_HEIGHT_RATIO;
+    const hexFieldWidth = useWindowDimensions().fontScale * MIN_HEX_FIELD_WIDTH;
 
     return (
         <ColorPicker
@@ -35,11 +39,6 @@ const ColorMixer = ({ input, onSubmit, action }: ColorMixerProps): ReactElement 
             onCompleteJS={({ hex }) => input.setHexText(hex.toUpperCase())}
             style={styles.mixer}
         >
-            <Panel1
-                accessibilityLabel={formatMessage('color.shade')}
-                style={[styles.control, { height: panelHeight }]}
-            />
-            <HueSlider accessibilityLabel={formatMessage('color.hue')} style={styles.control} />
             <View style={styles.hexRow}>
                 <TextField
                     isLabelHidden
@@ -55,10 +54,15 @@ const ColorMixer = ({ input, onSubmit, action }: ColorMixerProps): ReactElement 
                     onChangeText={input.setHexText}
                     onSubmitEditing={onSubmit}
                     trailing={<Preview hideText hideInitialColor style={styles.preview} />}
-                    containerStyle={styles.hexField}
+                    containerStyle={[styles.hexField, { flexBasis: hexFieldWidth }]}
                 />
                 {action}
             </View>
+            <Panel1
+                accessibilityLabel={formatMessage('color.shade')}
+                style={[styles.control, styles.panel, { height: minPanelHeight }]}
+            />
+            <HueSlider accessibilityLabel={formatMessage('color.hue')} style={styles.control} />
         </ColorPicker>
     );
 };
@@ -66,10 +70,11 @@ const ColorMixer = ({ input, onSubmit, action }: ColorMixerProps): ReactElement 
 export default ColorMixer;
 
 const styles = StyleSheet.create({
-    mixer: { gap: spacing.md },
+    mixer: { flexGrow: 1, gap: spacing.md },
+    panel: { flexGrow: 1, maxHeight: MAX_PANEL_HEIGHT },
     control: { borderRadius: radii.lg },
-    hexRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    hexField: { flex: 1 },
+    hexRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+    hexField: { flexGrow: 1, flexShrink: 1 },
     preview: {
         width: spacing.xxl,
         height: spacing.xxl,

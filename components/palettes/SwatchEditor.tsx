@@ -19,6 +19,8 @@ import TextButton from '@/components/controls/TextButton';
 import ColorMixer from '@/components/palettes/ColorMixer';
 import SwatchGroup from '@/components/palettes/SwatchGroup';
 
+const MIN_PANEL_HEIGHT = 72;
+
 type SwatchEditorProps = {
     swatches: readonly string[];
     onChange: (swatches: readonly string[]) => void;
@@ -130,6 +132,7 @@ const SwatchEditor = ({ swatches, onChange, error }: SwatchEditorProps): ReactEl
             </View>
             <ColorMixer
                 input={input}
+                minPanelHeight={MIN_PANEL_HEIGHT}
                 onSubmit={handleAdd}
                 action={
                     <TextButton
@@ -148,7 +151,7 @@ const SwatchEditor = ({ swatches, onChange, error }: SwatchEditorProps): ReactEl
 export default SwatchEditor;
 
 const styles = StyleSheet.create({
-    editor: { gap: spacing.sm },
+    editor: { flexGrow: 1, gap: spacing.sm },
     heading: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Pipette from 'lucide-react-native/icons/pipette';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useColorInput } from '@/hooks/palettes/useColorInput';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
@@ -11,6 +12,8 @@ import TextButton from '@/components/controls/TextButton';
 import SheetFrame from '@/components/layout/SheetFrame';
 import ColorMixer from '@/components/palettes/ColorMixer';
 import SwatchGroup from '@/components/palettes/SwatchGroup';
+
+const PANEL_WINDOW_HEIGHT_RATIO = 0.19;
 
 type ColorSheetProps = {
     title: string;
@@ -36,6 +39,7 @@ const ColorSheet = ({
     const formatMessage = useFormatMessage();
     const { closeSheet } = useSheets();
     const input = useColorInput(initialColor);
+    const panelHeight = useWindowDimensions().height * PANEL_WINDOW_HEIGHT_RATIO;
     const onSecondaryAction = onRemoveFill ?? onStartEyedropper;
 
     const handleSelect = (color: string): void => {
@@ -70,7 +74,12 @@ const ColorSheet = ({
                 selectedColor={currentColor}
                 onSelect={handleSelect}
             />
-            <ColorMixer input={input} onSubmit={handleSubmit} action={secondaryButton} />
+            <ColorMixer
+                input={input}
+                minPanelHeight={panelHeight}
+                onSubmit={handleSubmit}
+                action={secondaryButton}
+            />
             <TextButton isLarge label={formatMessage('color.apply')} onPress={handleSubmit} />
         </SheetFrame>
     );
