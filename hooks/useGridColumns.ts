@@ -5,6 +5,7 @@ import { sizes } from '@/util/theme';
 import { useBarInsets } from '@/hooks/useBarInsets';
 
 const THUMBNAIL_GRID_OPTIONS = { minColumnCount: 2, preferredColumnWidth: 210 };
+export const ROW_GRID_OPTIONS = { minColumnCount: 1, preferredColumnWidth: 340 };
 
 /** Divides a `TabPage` into equal columns that follow the window's width. */
 export const useGridColumns = ({ minColumnCount, preferredColumnWidth } = THUMBNAIL_GRID_OPTIONS): {

@@ -138,9 +138,7 @@ export default AccountPage;
 
 const styles = StyleSheet.create({
     groups: {
-        alignSelf: 'center',
         gap: spacing.lg,
-        width: '100%',
         maxWidth: sizes.maxContentWidth,
         paddingTop: spacing.sm,
     },

@@ -12,6 +12,7 @@ import { useCommunityQuery } from '@/hooks/queries/useCommunityQuery';
 import { useAuth } from '@/hooks/useAuth';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
+import { ROW_GRID_OPTIONS, useGridColumns } from '@/hooks/useGridColumns';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSheets } from '@/hooks/useSheets';
 import { useToast } from '@/hooks/useToast';
@@ -39,6 +40,7 @@ const CommunityPage = (): ReactElement => {
     const searchText = useDebouncedValue(cleanText(typedText), SEARCH_DEBOUNCE_MS);
     const query = useCommunityQuery(searchText);
     const join = useJoinDrawing();
+    const { columnCount, columnWidth } = useGridColumns(ROW_GRID_OPTIONS);
 
     // The previous search's results stay only while the new ones are being fetched.
     const hasResults = isSignedIn && !(query.isPlaceholderData && query.isPaused);
@@ -64,21 +66,27 @@ const CommunityPage = (): ReactElement => {
             title={formatMessage('tabs.community')}
             accent="community"
             bandContent={
-                <View style={styles.fields}>
-                    <JoinCodeField />
+                <View style={[styles.fields, columnCount > 1 && styles.wideFields]}>
+                    <View style={{ width: columnWidth }}>
+                        <JoinCodeField />
+                    </View>
                     {isSignedIn && (
-                        <SearchField
-                            text={typedText}
-                            isSearching={query.isPlaceholderData && query.isFetching}
-                            onChangeText={setTypedText}
-                        />
+                        <View style={{ width: columnWidth }}>
+                            <SearchField
+                                text={typedText}
+                                isSearching={query.isPlaceholderData && query.isFetching}
+                                onChangeText={setTypedText}
+                            />
+                        </View>
                     )}
                 </View>
             }
             data={hasResults ? query.data : []}
+            numColumns={columnCount}
             renderItem={({ item }) => (
                 <CommunityRow
                     drawing={item}
+                    width={columnWidth}
                     isJoining={join.isPending && join.variables.drawingId === item.id}
                     onOpen={() => handleOpen(item.id)}
                     onShowActions={() => void openSheet(ListingActionsSheet, { drawing: item })}
@@ -104,4 +112,5 @@ export default CommunityPage;
 
 const styles = StyleSheet.create({
     fields: { gap: spacing.sm },
+    wideFields: { flexDirection: 'row' },
 });

@@ -11,7 +11,7 @@ import { sizes, spacing } from '@/util/theme';
 import { useRefreshPalettes } from '@/hooks/mutations/useRefreshPalettes';
 import { useStarterPalettes } from '@/hooks/palettes/useStarterPalettes';
 import { useFormatMessage } from '@/hooks/useFormatMessage';
-import { useGridColumns } from '@/hooks/useGridColumns';
+import { ROW_GRID_OPTIONS, useGridColumns } from '@/hooks/useGridColumns';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStore } from '@/hooks/useStore';
 import type { Palette } from '@/sync/palettes/types';
@@ -24,14 +24,12 @@ import TabPage from '@/components/layout/TabPage';
 import NoPalettesNote from '@/components/palettes/NoPalettesNote';
 import PaletteCard from '@/components/palettes/PaletteCard';
 
-const GRID_OPTIONS = { minColumnCount: 1, preferredColumnWidth: 340 };
-
 const PalettesPage = (): ReactElement => {
     const formatMessage = useFormatMessage();
     const { state, refreshPalettes } = useRuntime().palettes;
     const { phase, palettes, rejection } = useStore(state);
     const starterPalettes = useStarterPalettes();
-    const { columnCount, columnWidth } = useGridColumns(GRID_OPTIONS);
+    const { columnCount, columnWidth } = useGridColumns(ROW_GRID_OPTIONS);
     const refresh = useRefreshPalettes();
 
     useFocusEffect(useCallback(() => void refreshPalettes().catch(ignoreError), [refreshPalettes]));

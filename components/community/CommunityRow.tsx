@@ -15,6 +15,7 @@ import Touchable from '@/components/controls/Touchable';
 
 type CommunityRowProps = {
     drawing: Schemas['CommunityDrawing'];
+    width: number;
     isJoining: boolean;
     onOpen: () => void;
     onShowActions: () => void;
@@ -23,6 +24,7 @@ type CommunityRowProps = {
 /** The current user's own drawing has no actions. */
 const CommunityRow = ({
     drawing,
+    width,
     isJoining,
     onOpen,
     onShowActions,
@@ -33,7 +35,7 @@ const CommunityRow = ({
     const details = formatMessage('community.details', { participantCount, ownerUsername, isOwn });
 
     return (
-        <View style={styles.card}>
+        <View style={[styles.card, { width }]}>
             <Touchable
                 label={formatMessage('community.row', { title, details })}
                 aria-busy={isJoining}
