@@ -1,5 +1,5 @@
-import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { DarkTheme, Stack, ThemeProvider, useSegments } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { colors, durations } from '@/util/theme';
 
@@ -24,14 +24,20 @@ const RootStack = (): ReactElement => {
     const { status } = useAuth();
     const { showToast } = useToast();
     const requireSignIn = useRequireSignIn();
+    const isTabScreen = useSegments()[0] === '(tabs)';
     useCurrentUserQuery();
     useHideBlockedUsers();
 
-    useEffect(() => {
+    const handleSessionLoss = useEffectEvent(() => {
         // Deleting the account revokes its token, which the socket can report before the response.
         if (queryClient.isMutating({ mutationKey: DELETE_ACCOUNT_KEY })) return;
-        if (status === 'expired' || status === 'suspended') void requireSignIn();
-    }, [status, queryClient, requireSignIn]);
+        // The tabs explain a suspension in a banner, which the toast would repeat.
+        if (status === 'suspended' && isTabScreen) return;
+        void requireSignIn();
+    });
+    useEffect(() => {
+        if (status === 'expired' || status === 'suspended') handleSessionLoss();
+    }, [status]);
 
     useEffect(
         () =>

@@ -64,13 +64,13 @@ describe('expired token', () => {
 });
 
 describe('suspended account', () => {
-    it('is explained on Home', async () => {
+    it('is explained once on Home', async () => {
         await renderApp('/', {
             member,
             handlers: { 'GET /me': () => ({ ...member, isSuspended: true }) },
         });
 
-        expect(await screen.findAllByText(/This account is suspended/)).not.toHaveLength(0);
+        expect(await screen.findAllByText(/This account is suspended/)).toHaveLength(1);
     });
 
     it('works again when the suspension has been lifted', async () => {
