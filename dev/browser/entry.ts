@@ -1,3 +1,5 @@
+import '@/dev/browser/preview.css';
+
 import { createAuthStore, type Member } from '@/context/authStore';
 import { getDevelopmentApiUrl } from '@/dev/apiUrl';
 import { createFakeBillingFactory } from '@/dev/billing.fake';
