@@ -54,8 +54,9 @@ const PlanPage = ({ user, limitCode }: PlanPageProps): ReactElement => {
                     )}
                 />
             </View>
+            {user.isPro && <PlanRows user={user} />}
             <ProBenefits />
-            <PlanRows user={user} />
+            {!user.isPro && <PlanRows user={user} />}
         </StackPage>
     );
 };

@@ -34,7 +34,7 @@ test('three strokes drawn offline reach the other phone after reconnecting', asy
     const rows = [250, 320, 500];
     await owner.page.context().setOffline(true);
     for (const y of rows) await drawLine(owner.page, [80, y], [300, y]);
-    await expect(owner.page.getByText('3 · Retry')).toBeVisible();
+    await expect(owner.page.getByText('Retry · 3 to sync')).toBeVisible();
 
     await owner.page.context().setOffline(false);
 

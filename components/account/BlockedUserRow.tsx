@@ -22,6 +22,7 @@ const BlockedUserRow = ({ user }: BlockedUserRowProps): ReactElement => {
         <Row
             leading={<Avatar username={username} color={colors.border} />}
             label={username}
+            maxLabelLineCount={1}
             trailing={
                 <TextButton
                     variant="link"

@@ -12,6 +12,7 @@ import { useFormatMessage } from '@/hooks/useFormatMessage';
 import { useStore } from '@/hooks/useStore';
 
 import PlacedView from '@/components/canvas/surface/PlacedView';
+import AppText from '@/components/controls/AppText';
 import ProgressBar from '@/components/controls/ProgressBar';
 
 /** About the size of a new image on a phone's screen, in points. */
@@ -23,6 +24,7 @@ type UploadPlaceholderProps = { upload: ImageUpload; camera: CanvasCamera };
 const UploadPlaceholder = ({ upload, camera }: UploadPlaceholderProps): ReactElement => {
     const { imageW, imageH, transform, photoUri } = upload;
     const formatMessage = useFormatMessage();
+    const label = formatMessage('image.uploading');
     const progress = useStore(upload.progress);
     const scale = Math.max(imageW, imageH) / LONG_EDGE_LENGTH;
     const placement = useSharedValue(
@@ -38,7 +40,10 @@ const UploadPlaceholder = ({ upload, camera }: UploadPlaceholderProps): ReactEle
             <View style={styles.frame}>
                 <Image source={photoUri} alt="" enforceEarlyResizing style={styles.photo} />
                 <View style={styles.progress}>
-                    <ProgressBar label={formatMessage('image.uploading')} fraction={progress} />
+                    <AppText aria-hidden variant="captionStrong">
+                        {label}
+                    </AppText>
+                    <ProgressBar label={label} fraction={progress} />
                 </View>
             </View>
         </PlacedView>
@@ -56,9 +61,11 @@ const styles = StyleSheet.create({
     },
     photo: { position: 'absolute', inset: 0, opacity: opacities.disabled },
     progress: {
-        width: LONG_EDGE_LENGTH / 2,
+        alignItems: 'center',
+        gap: spacing.xs,
+        minWidth: LONG_EDGE_LENGTH / 2,
         padding: spacing.sm,
-        borderRadius: radii.round,
+        borderRadius: radii.md,
         backgroundColor: colors.card,
     },
 });

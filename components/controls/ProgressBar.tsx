@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
         alignSelf: 'stretch',
         height: spacing.sm,
         borderRadius: radii.sm,
-        backgroundColor: colors.divider,
+        backgroundColor: colors.control,
         overflow: 'hidden',
     },
     fill: { height: '100%', borderRadius: radii.sm, backgroundColor: colors.link },

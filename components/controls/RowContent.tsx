@@ -8,6 +8,8 @@ import AppText from '@/components/controls/AppText';
 
 export type RowContentProps = {
     label: string;
+    /** Pass 1 for a username, which would otherwise break in the middle. */
+    maxLabelLineCount?: number;
     description?: string;
     icon?: LucideIcon;
     /** Shown before the label, such as an avatar. */
@@ -18,6 +20,7 @@ export type RowContentProps = {
 /** The layout that `Row` and `SwitchRow` share. `children` follow the label. */
 const RowContent = ({
     label,
+    maxLabelLineCount = 2,
     description,
     icon: Icon,
     leading,
@@ -31,7 +34,7 @@ const RowContent = ({
             {Icon && <Icon size={sizes.icon} color={color} />}
             {leading}
             <View style={styles.labels}>
-                <AppText variant="row" color={color} numberOfLines={2}>
+                <AppText variant="row" color={color} numberOfLines={maxLabelLineCount}>
                     {label}
                 </AppText>
                 {description !== undefined && (

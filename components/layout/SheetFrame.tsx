@@ -71,7 +71,12 @@ const SheetFrame = ({
                     {title}
                 </AppText>
                 {subtitle !== undefined && (
-                    <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
+                    <AppText
+                        variant="caption"
+                        color={colors.secondaryText}
+                        numberOfLines={1}
+                        style={styles.subtitle}
+                    >
                         {subtitle}
                     </AppText>
                 )}
@@ -144,6 +149,8 @@ const styles = StyleSheet.create({
         minHeight: sizes.touchTarget,
         paddingVertical: spacing.xs,
     },
+    // Right-to-left text stays under the title.
+    subtitle: { textAlign: 'left' },
     fittedBody: { flexGrow: 1, flexShrink: 1 },
     filledBody: { flex: 1 },
     content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },

@@ -40,6 +40,7 @@ const ParticipantRow = ({
                 <Row
                     leading={<Avatar username={username} color={cursorColor} />}
                     label={username}
+                    maxLabelLineCount={1}
                     description={formatMessage('participant.description', {
                         state: formatMessage(
                             `participant.state.${status === 'active' ? role : status}`,

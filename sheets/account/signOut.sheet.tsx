@@ -71,6 +71,14 @@ const SignOutSheet = (): ReactElement => {
                 isDisabled={offlineCopy.isPending}
                 onPress={() => void handleSignOut([])}
             />
+            {!hasUnsyncedEdits && (
+                <TextButton
+                    isLarge
+                    variant="secondary"
+                    label={formatMessage('common.cancel')}
+                    onPress={() => void closeSheet()}
+                />
+            )}
         </SheetFrame>
     );
 };

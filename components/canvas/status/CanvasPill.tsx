@@ -24,7 +24,7 @@ const CanvasPill = ({ icon: Icon, label, actionLabel, onPress }: CanvasPillProps
         <View>
             <Icon size={sizes.icon} color={colors.link} />
         </View>
-        <AppText variant="captionStrong" numberOfLines={1} style={styles.label}>
+        <AppText variant="captionStrong" numberOfLines={2} style={styles.label}>
             {label}
         </AppText>
         {actionLabel !== undefined && (
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
         borderRadius: radii.round,
         backgroundColor: colors.card,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, paddingVertical: spacing.xs },
     action: { flexShrink: 0, marginLeft: spacing.xs },
 });
