@@ -18,6 +18,8 @@ ENGINE_OPTIONS = {
     "pool_size": 10,
     "max_overflow": 5,
     "pool_timeout": 10,
+    # The connection that was used last has its statements prepared and its caches warm.
+    "pool_use_lifo": True,
     # Exception messages reach the log, and parameters hold email addresses and join codes.
     "hide_parameters": True,
     "connect_args": {

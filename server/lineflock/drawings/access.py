@@ -17,6 +17,12 @@ SELECT_DRAWING = (
 )
 # FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
 SELECT_LOCKED_DRAWING = SELECT_DRAWING.with_for_update(key_share=True)
+SELECT_PARTICIPANT = (
+    select(Participant)
+    .where(Participant.drawing_id == bindparam("drawing_id"))
+    .where(Participant.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 class Access(NamedTuple):
@@ -62,5 +68,7 @@ def check_access(
     Writers pass `lock`, so that the result holds until they commit.
     """
     drawing = load_drawing(drawing_id, lock=lock)
-    participant = db.session.get(Participant, (drawing_id, user.id), populate_existing=True)
+    participant = db.session.scalar(
+        SELECT_PARTICIPANT, {"drawing_id": drawing_id, "user_id": user.id}
+    )
     return Access(drawing, check_role(participant, minimum_role))

@@ -1,3 +1,4 @@
+from lineflock.database import commit_transaction
 from lineflock.drawings.access import check_access, load_drawing
 from lineflock.drawings.schemas import DrawingHead, DrawingHeadRequest, DrawingReference
 from lineflock.operations.queries import check_log_contains
@@ -24,6 +25,8 @@ def join_drawing_room(connection: Connection, payload: DrawingHeadRequest) -> Dr
 def get_drawing_head(connection: Connection, payload: DrawingHeadRequest) -> DrawingHead:
     drawing = check_access(connection.load_user(), payload.drawing_id).drawing
     check_log_contains(drawing, payload.sequence_number, payload.server_time)
+    # On a rollback, psycopg would discard the prepared statements that operations rely on.
+    commit_transaction()
     return DrawingHead.model_validate(drawing)
 
 

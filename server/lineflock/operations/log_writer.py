@@ -45,6 +45,7 @@ class LogWriter:
         self, drawing: Drawing, operations: Sequence[AnyOperation], *, has_path_limit: bool = True
     ) -> None:
         self._drawing = drawing
+        self._counters = storage.read_counters(drawing)
         self._has_path_limit = has_path_limit
         # Layer ids never change, so a path operation needs no query of the layers.
         self._layer_ids = {UUID(layer["id"]) for layer in drawing.initial_layers}
@@ -72,8 +73,8 @@ class LogWriter:
         """Write the appended operations without broadcasting them, and return them."""
         rows = self._rows
         if rows:
-            storage.save_rows(rows, list(self._changed_paths.values()))
-            self._drawing.updated_at = self._drawing.last_server_time
+            path_rows = list(self._changed_paths.values())
+            storage.save_rows(self._drawing, self._counters, rows, path_rows)
             self._rows, self._changed_paths = [], {}
         return rows
 
@@ -90,10 +91,10 @@ class LogWriter:
                 self._reorder_layers(operation.payload)
 
     def _log_operation(self, user: User, operation: AnyOperation) -> OperationAccepted:
-        drawing = self._drawing
+        counters = self._counters
         row = OperationRow(
-            drawing_id=drawing.id,
-            sequence_number=drawing.sequence_number + 1,
+            drawing_id=self._drawing.id,
+            sequence_number=counters.sequence_number + 1,
             id=operation.id,
             change_set_id=operation.change_set_id,
             user_id=user.id,
@@ -102,11 +103,11 @@ class LogWriter:
             path_id=operation.path_id,
             payload=None if operation.payload is None else to_json(operation.payload).decode(),
             client_time=operation.client_time,
-            server_time=max(get_current_time(), drawing.last_server_time + SERVER_TIME_RESOLUTION),
+            server_time=max(get_current_time(), counters.last_server_time + SERVER_TIME_RESOLUTION),
         )
         self._rows.append(row)
-        drawing.sequence_number = row.sequence_number
-        drawing.last_server_time = row.server_time
+        counters.sequence_number = row.sequence_number
+        counters.last_server_time = counters.updated_at = row.server_time
         return create_accepted_result(row.id, row.sequence_number, row.server_time)
 
     def _put_path(self, user: User, path_id: UUID, payload: PathPayload) -> None:
@@ -129,21 +130,21 @@ class LogWriter:
         self._set_path_state(path, is_deleted=False)
 
     def _check_can_add(self, path: PathRow) -> None:
-        if self._has_path_limit and self._drawing.path_count >= MAX_PATH_COUNT:
+        if self._has_path_limit and self._counters.path_count >= MAX_PATH_COUNT:
             message = f"The limit on live paths in a drawing is {MAX_PATH_COUNT}."
             raise ApiError(409, "path_limit_exceeded", message)
         if path.image_url is not None:
-            check_image_limit(self._drawing.image_count, path.author_id)
+            check_image_limit(self._counters.image_count, path.author_id)
             mark_image_referenced(self._drawing.id, path.image_url)
 
     def _set_path_state(self, path: PathRow, *, is_deleted: bool) -> None:
         if is_deleted != path.is_deleted:
             count_change = -1 if is_deleted else 1
-            self._drawing.path_count += count_change
+            self._counters.path_count += count_change
             if path.kind is PathKind.IMAGE:
-                self._drawing.image_count += count_change
+                self._counters.image_count += count_change
         path.is_deleted = is_deleted
-        path.sequence_number = self._drawing.sequence_number + 1
+        path.sequence_number = self._counters.sequence_number + 1
         self._paths[path.id] = self._changed_paths[path.id] = path
 
     def _check_layer_id(self, layer_id: UUID) -> None:

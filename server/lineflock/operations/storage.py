@@ -1,20 +1,35 @@
 """Bulk reads and writes of operations and paths.
 
 A commit's latency is mostly round trips and statement construction, so one prebuilt statement
-reads, and one writes, any number of rows of both tables.
+reads, and one writes, any number of rows of both tables. The write also advances the drawing.
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import orjson
-from sqlalchemy import ARRAY, Select, Text, Uuid, bindparam, cast, column, func, select, true
+from sqlalchemy import (
+    ColumnClause,
+    Select,
+    TableValuedAlias,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    column,
+    func,
+    select,
+    true,
+    update,
+)
 from sqlalchemy.dialects.postgresql import JSON, Insert, insert
+from sqlalchemy.orm.attributes import set_committed_value
 
 from lineflock.database import db
+from lineflock.drawings.models import Drawing
 from lineflock.operations.models import Operation, Path, PathKind
 from lineflock.operations.schemas import AnyOperation, OperationAccepted, create_accepted_result
 
@@ -46,19 +61,40 @@ class PathRow:
     is_deleted: bool
 
 
+@dataclass
+class DrawingCounters:
+    """The columns of `Drawing` that operations advance."""
+
+    sequence_number: int
+    last_server_time: datetime
+    updated_at: datetime
+    path_count: int
+    image_count: int
+
+
+COUNTER_NAMES = [field.name for field in fields(DrawingCounters)]
+
+
+def read_counters(drawing: Drawing) -> DrawingCounters:
+    return DrawingCounters(*(getattr(drawing, name) for name in COUNTER_NAMES))
+
+
+def unpack_json_rows(parameter_name: str, *columns: ColumnClause[Any]) -> TableValuedAlias:
+    """Return the rows of a parameter that holds a JSON array of objects keyed by column name."""
+    return (
+        func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
+        .table_valued(*columns)
+        .render_derived(with_types=True)
+    )
+
+
 def build_load_statement() -> Select[*tuple[Any, ...]]:
-    """Select the stored operation and path for each pair of `operation_ids` and `path_ids`.
+    """Select the stored operation and path for each `operation_id` and `path_id` in `id_rows`.
 
     A lateral join with LIMIT is one index lookup for each id. For `id = ANY(...)`, the planner
     scans all rows of a drawing that has grown since the table was last analyzed.
     """
-    ids = (
-        func.unnest(
-            bindparam("operation_ids", type_=ARRAY(Uuid)), bindparam("path_ids", type_=ARRAY(Uuid))
-        )
-        .table_valued("operation_id", "path_id")
-        .render_derived()
-    )
+    ids = unpack_json_rows("id_rows", column("operation_id", Uuid), column("path_id", Uuid))
     operation = (
         select(Operation.sequence_number, Operation.server_time)
         .where(Operation.drawing_id == bindparam("drawing_id"), Operation.id == ids.c.operation_id)
@@ -79,13 +115,8 @@ def build_load_statement() -> Select[*tuple[Any, ...]]:
 
 
 def insert_from_json(model: type[Operation | Path], parameter_name: str) -> Insert:
-    """Insert the rows of a parameter that holds a JSON array of objects keyed by column name."""
     columns = model.__table__.columns
-    rows = (
-        func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
-        .table_valued(*(column(item.name, item.type) for item in columns))
-        .render_derived(with_types=True)
-    )
+    rows = unpack_json_rows(parameter_name, *(column(item.name, item.type) for item in columns))
     return insert(model).from_select(columns.keys(), select(rows))
 
 
@@ -98,7 +129,13 @@ def build_save_statement() -> Insert:
             Path.is_deleted: insert_paths.excluded.is_deleted,
         },
     )
-    return upsert_paths.add_cte(insert_from_json(Operation, "operation_rows").cte())
+    insert_operations = insert_from_json(Operation, "operation_rows")
+    update_drawing = (
+        update(Drawing)
+        .where(Drawing.id == bindparam("updated_drawing_id"))
+        .values({name: bindparam(f"new_{name}") for name in COUNTER_NAMES})
+    )
+    return upsert_paths.add_cte(insert_operations.cte(), update_drawing.cte())
 
 
 LOAD_STATEMENT = build_load_statement()
@@ -109,11 +146,8 @@ def load_rows(
     drawing_id: UUID, operations: Sequence[AnyOperation]
 ) -> tuple[dict[UUID, OperationAccepted], dict[UUID, PathRow]]:
     """Return the results of those `operations` that the log holds, and the paths that they name."""
-    parameters = {
-        "drawing_id": drawing_id,
-        "operation_ids": [operation.id for operation in operations],
-        "path_ids": [operation.path_id for operation in operations],
-    }
+    id_rows = [{"operation_id": item.id, "path_id": item.path_id} for item in operations]
+    parameters = {"drawing_id": drawing_id, "id_rows": orjson.dumps(id_rows).decode()}
     rows = db.session.connection().execute(LOAD_STATEMENT, parameters)
     results, paths = {}, {}
     for row in rows:
@@ -127,9 +161,18 @@ def load_rows(
     return results, paths
 
 
-def save_rows(operation_rows: list[OperationRow], path_rows: list[PathRow]) -> None:
+def save_rows(
+    drawing: Drawing,
+    counters: DrawingCounters,
+    operation_rows: list[OperationRow],
+    path_rows: list[PathRow],
+) -> None:
     parameters = {
         "operation_rows": orjson.dumps(operation_rows).decode(),
         "path_rows": orjson.dumps(path_rows).decode(),
+        "updated_drawing_id": drawing.id,
+        **{f"new_{name}": getattr(counters, name) for name in COUNTER_NAMES},
     }
     db.session.connection().execute(SAVE_STATEMENT, parameters)
+    for name in COUNTER_NAMES:
+        set_committed_value(drawing, name, getattr(counters, name))

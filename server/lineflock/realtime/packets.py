@@ -29,6 +29,14 @@ class JsonCodec:
     loads = staticmethod(parse_json)
 
 
+def serialize_payload(payload: object) -> dict[str, str]:
+    """Serialize an event's `payload` ahead of `JsonPacket.encode`, which embeds the text.
+
+    Every process parses every message on Redis, and a string costs far less than its objects.
+    """
+    return {"serialized_payload": JsonCodec.dumps(payload)}
+
+
 def create_malformed_packet_error(reason: object) -> ApiError:
     return ApiError(400, "malformed_packet", f"The packet is malformed: {reason}")
 
@@ -50,6 +58,12 @@ class JsonPacket(packet.Packet):  # type: ignore[misc]
     allow_binary_packets = False
     packet_type: int
     data: object
+
+    def encode(self) -> object:
+        match self.data:
+            case [str(event_name), {"serialized_payload": str(text)}]:
+                self.data = [event_name, orjson.Fragment(text)]
+        return super().encode()
 
     def decode(self, encoded_packet: object) -> None:
         try:

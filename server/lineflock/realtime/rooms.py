@@ -4,6 +4,7 @@ from uuid import UUID
 
 from lineflock.drawings.models import Role
 from lineflock.realtime.connections import Connection, get_socket_server
+from lineflock.realtime.packets import serialize_payload
 
 NAMESPACE = "/"
 
@@ -24,7 +25,7 @@ def leave_room(connection: Connection, drawing_id: UUID) -> None:
 
 def broadcast_event(drawing_id: UUID, event_name: str, payload: object) -> None:
     """Send `payload`, a pydantic model or JSON data, to the drawing's room in every process."""
-    get_socket_server().emit(event_name, payload, to=get_room_name(drawing_id))
+    get_socket_server().emit(event_name, serialize_payload(payload), to=get_room_name(drawing_id))
 
 
 def count_room_sockets(drawing_id: UUID) -> int:
