@@ -68,6 +68,9 @@ class BoundedSocket:
 
     def sendall(self, frame: bytes) -> None:
         """Send what fits and queue the rest, so that any backlog is here, where it is counted."""
+        if self._unsent_byte_count > MAX_UNSENT_BYTES:
+            # simple-websocket sends a close frame to a dropped socket, and expects this error.
+            raise BrokenPipeError
         if self._unsent_byte_count == 0:
             # The descriptor of a gevent socket is non-blocking.
             with suppress(BlockingIOError):
