@@ -168,7 +168,7 @@ test.describe('a stylus', () => {
         await expectUndoCount(canvas, 2);
     });
 
-    test('is the only thing that draws in stylus-only mode', async ({ canvas }) => {
+    test('is the only input that draws in stylus-only mode', async ({ canvas }) => {
         await getButton(canvas, 'Menu').tap();
         await canvas.getByRole('switch', { name: 'Stylus only' }).first().tap();
         await closeSheet(canvas);

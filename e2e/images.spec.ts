@@ -9,6 +9,7 @@ import {
     openNewOfflineDrawing,
 } from '@/e2e/testing/canvasScreen';
 import { drawLine, pinchCanvas, rotateCanvas, type Position } from '@/e2e/testing/canvasTouches';
+import { openDrawingForMembers } from '@/e2e/testing/drawingRooms';
 import { exportDrawing } from '@/e2e/testing/exportFile';
 import { expect, test } from '@/e2e/testing/fixtures';
 import { addImage, createImageFile, pickImage } from '@/e2e/testing/images';
@@ -17,16 +18,6 @@ import { getButton, getDrawingCard, getSheet } from '@/e2e/testing/screens';
 const LEFT_HALF: Position = [140, 422];
 const LEFT_COLOR = '#00AA00';
 const UPLOAD_URL = '**/drawings/*/images';
-
-const openDrawingForMembers = async (...members: Member[]) => {
-    const drawing = await createOnlineDrawing(members[0]);
-    for (const member of members) {
-        await joinDrawing(member, drawing);
-        await member.page.reload();
-        await openDrawing(member.page, drawing.title);
-        await expectSynced(member.page);
-    }
-};
 
 /** Picks an image, and resolves with the suspended route of its upload. */
 const interceptUpload = async (page: Page) => {

@@ -1,22 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { createOnlineDrawing, joinDrawing } from '@/e2e/testing/accounts';
 import { buyPro, grantPro } from '@/e2e/testing/billing';
 import { readColors } from '@/e2e/testing/canvasPixels';
-import { chooseMenuItem, dragSlider, expectSynced, openDrawing } from '@/e2e/testing/canvasScreen';
+import { chooseMenuItem, dragSlider, expectSynced } from '@/e2e/testing/canvasScreen';
 import { drawLine, waitForCanvas } from '@/e2e/testing/canvasTouches';
+import { openDrawingForMembers } from '@/e2e/testing/drawingRooms';
 import { exportDrawing } from '@/e2e/testing/exportFile';
 import { expect, test, type Member } from '@/e2e/testing/fixtures';
 import { getButton } from '@/e2e/testing/screens';
 
 /** Each member in turn draws one line in a drawing that the first one owns. */
 const drawInTurns = async (members: Member[]) => {
-    const drawing = await createOnlineDrawing(members[0]);
-    for (const member of new Set(members)) {
-        await joinDrawing(member, drawing);
-        await member.page.reload();
-        await openDrawing(member.page, drawing.title);
-    }
+    await openDrawingForMembers(...new Set(members));
     for (const [index, { page }] of members.entries()) {
         await drawLine(page, [80, 300 + 60 * index], [300, 300 + 60 * index]);
         await expect(getButton(page, 'Undo')).toBeEnabled();

@@ -8,6 +8,7 @@ import {
     type Account,
 } from '@/e2e/testing/accounts';
 import { chooseMenuItem, expectSynced, openDrawing } from '@/e2e/testing/canvasScreen';
+import type { Member } from '@/e2e/testing/fixtures';
 import { getButton, getSheet } from '@/e2e/testing/screens';
 
 /** The title is unique, because all tests share one Community list. */
@@ -31,6 +32,17 @@ export const openSharedDrawing = async (openPhone: (account: Account) => Promise
         }),
     );
     return { drawing, owner, editor };
+};
+
+/** Creates a drawing that the first of `members` owns, and opens it on the phone of each. */
+export const openDrawingForMembers = async (...members: Member[]) => {
+    const drawing = await createOnlineDrawing(members[0]);
+    for (const member of members) {
+        await joinDrawing(member, drawing);
+        await member.page.reload();
+        await openDrawing(member.page, drawing.title);
+        await expectSynced(member.page);
+    }
 };
 
 export const openChat = (page: Page) => getButton(page, /^Chat/).tap();
