@@ -15,7 +15,7 @@ export type SheetEntry = {
     handleRef: RefObject<{ dismiss: () => Promise<void> } | null>;
     /** Dismisses this sheet and those above it. Resolves when they have left the screen. */
     close: () => Promise<void>;
-    /** Takes the entry off the stack once its native sheet is gone. */
+    /** Removes the entry from the stack after its native sheet is dismissed. */
     remove: () => void;
 };
 

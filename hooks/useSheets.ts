@@ -5,7 +5,7 @@ import type { SheetStack } from '@/context/sheetStack';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 export type Sheets = Pick<SheetStack, 'openSheet' | 'closeAllSheets'> & {
-    /** Closes the enclosing sheet, or from a screen the top one. Resolves when it is gone. */
+    /** Closes the enclosing sheet, or from a screen the top one. Resolves on dismissal. */
     closeSheet: () => Promise<void>;
 };
 

@@ -4,7 +4,7 @@ import { useSheets } from '@/hooks/useSheets';
 
 import ConfirmSheet, { type Confirmation } from '@/sheets/confirm.sheet';
 
-/** Returns a function that asks a question and resolves with the answer once its sheet is gone. */
+/** Returns a function that shows `confirmation` and resolves with its result on dismissal. */
 export const useConfirm = (): ((confirmation: Confirmation) => Promise<boolean>) => {
     const { openSheet } = useSheets();
 

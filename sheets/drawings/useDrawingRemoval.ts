@@ -7,7 +7,7 @@ import type { Confirmation } from '@/sheets/confirm.sheet';
 import { useConfirm } from '@/sheets/useConfirm';
 
 export type DrawingRemoval = {
-    /** Asks, then deletes or leaves the drawing. Resolves with whether it is gone. */
+    /** Deletes or leaves `drawing` after a confirmation. Resolves with true on success. */
     removeDrawing: (drawing: DrawingSummary) => Promise<boolean>;
     isRemoving: boolean;
 };
