@@ -3,11 +3,11 @@ import type { Generation, Tile } from '@/engine/rendering/generation';
 import { MAX_SURFACES_PER_REGION } from '@/engine/rendering/stacking';
 import { getMaxTileCount } from '@/engine/rendering/tileGrid';
 
-/** Every tile can have this many native nodes, and can borrow those that others leave unused. */
+/** Every tile can have this many native nodes, and can also take those that others leave unused. */
 export const NODES_PER_TILE = 27;
 
-/** Keeps the React commit of one tile well within a frame budget of 50 ms. */
-const MAX_NODES_PER_TILE = 240;
+/** Keeps the React commit of one tile below 50 ms without a JIT. */
+const MAX_NODES_PER_TILE = 120;
 
 /** How far old and new tiles together can exceed the budgets of one generation. */
 const PEAK_FACTOR = 1.75;
@@ -28,32 +28,32 @@ const getNodeBudget = (generation: Generation): number =>
 const getUsage = (tile: Tile): number =>
     tile.plan ? Math.min(tile.plan.nodeCount, tile.nodeLimit) : NODES_PER_TILE;
 
-const countSpareNodes = (generation: Generation): number =>
+const countUnusedNodes = (generation: Generation): number =>
     generation.tiles.reduce((count, tile) => count - getUsage(tile), getNodeBudget(generation));
 
-/** Divides the spare nodes equally among the visible tiles that need more than their share. */
+/** Divides the unused nodes equally among the visible tiles that need more than their share. */
 export const getNodeLimit = (generation: Generation, tile: Tile): number => {
-    const isBorrower = (other: Tile): boolean =>
+    const needsMoreNodes = (other: Tile): boolean =>
         !other.plan || other.plan.exactNodeCount > other.plan.nodeCount;
-    const borrowerCount = generation.visibleTiles.filter(isBorrower).length;
-    const spareCount = countSpareNodes(generation);
-    const share = Math.min(spareCount, spareCount / Math.max(1, borrowerCount));
+    const limitedTileCount = generation.visibleTiles.filter(needsMoreNodes).length;
+    const unusedCount = countUnusedNodes(generation);
+    const share = Math.min(unusedCount, unusedCount / Math.max(1, limitedTileCount));
     return clampNumber(Math.floor(getUsage(tile) + share), NODES_PER_TILE, MAX_NODES_PER_TILE);
 };
 
 /**
- * Returns a tile whose plan no longer suits the node budget: the farthest borrower when the
- * budget is exceeded, or else a visible one that lacks detail and can now have much more.
+ * Returns a tile whose plan no longer suits the node budget: the farthest one above its share when
+ * the budget is exceeded, or else a visible one that lacks detail and can now have much more.
  */
 export const findTileToRebalance = (generation: Generation): Tile | undefined => {
-    if (countSpareNodes(generation) < 0) {
+    if (countUnusedNodes(generation) < 0) {
         const farthestFirst = generation.visibleTiles.concat(generation.marginTiles).reverse();
         return farthestFirst.find((tile) => getUsage(tile) > NODES_PER_TILE);
     }
     return generation.visibleTiles.find((tile) => {
         if (!tile.plan || tile.plan.exactNodeCount <= tile.nodeLimit) return false;
-        const usefulLimit = Math.min(tile.plan.exactNodeCount, 2 * tile.nodeLimit);
-        return getNodeLimit(generation, tile) >= usefulLimit;
+        const requiredLimit = Math.min(tile.plan.exactNodeCount, 2 * tile.nodeLimit);
+        return getNodeLimit(generation, tile) >= requiredLimit;
     });
 };
 

@@ -10,7 +10,7 @@ const DOT_EXTENT = 1.5;
 const MAX_DOT_EXTENT = 12;
 
 /** Beyond this count, the smallest outlines of a region become dots. */
-export const TARGET_OUTLINE_COUNT = 1000;
+const TARGET_OUTLINE_COUNT = 1000;
 
 /** Beyond this count, only the topmost outlines of a region are drawn. */
 export const MAX_OUTLINE_COUNT = 2500;
@@ -48,8 +48,8 @@ function* thinDots(dots: PathRecord[], getRank: PathMeasure, cellSize: number): 
         const row = (minY + maxY) / 2 / cellSize;
         // A region spans far fewer than 2^15 cells, so the low bits identify one.
         const cell = ((row & 0x7fff) << 15) | (column & 0x7fff);
-        const occupant = dotsByCell.get(cell);
-        if (!occupant || getRank(dot) > getRank(occupant)) dotsByCell.set(cell, dot);
+        const topDot = dotsByCell.get(cell);
+        if (!topDot || getRank(dot) > getRank(topDot)) dotsByCell.set(cell, dot);
     });
     return Array.from(dotsByCell.values());
 }

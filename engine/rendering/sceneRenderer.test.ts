@@ -127,8 +127,8 @@ describe('budgets', () => {
         expect(countNodes(scenes.at(-1)!)).toBeLessThanOrEqual(1080);
     });
 
-    test('let one busy tile borrow the nodes that empty tiles leave unused', () => {
-        const paths = createStrokeGrid(12, 2, getUniqueColor);
+    test('let one dense tile take the nodes that empty tiles leave unused', () => {
+        const paths = createStrokeGrid(10, 2, getUniqueColor);
         const { getCurrentSurfaces } = startTestRenderer({ paths });
 
         jest.runAllTimers();

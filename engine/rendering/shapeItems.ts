@@ -42,10 +42,10 @@ const getClipBounds = ({ size }: Region, strokeWidth: number): Bounds =>
 /** Writes a polyline when it takes fewer points than the curve. Round caps close a contour. */
 const formatOutline = (spline: Spline, region: Region): string => {
     const tolerance = SIMPLIFICATION_TOLERANCE / 2 / region.pixelRatio;
-    let sparePointCount = POINTS_PER_SEGMENT * getSegmentCount(spline);
+    let remainingPointCount = POINTS_PER_SEGMENT * getSegmentCount(spline);
     for (let offset = 0; offset + 2 < spline.length; offset += SEGMENT_STRIDE) {
-        sparePointCount -= countFlatteningSteps(spline, offset, tolerance);
-        if (sparePointCount < 0) return formatSplineData(spline, false, COORDINATE_DECIMALS);
+        remainingPointCount -= countFlatteningSteps(spline, offset, tolerance);
+        if (remainingPointCount < 0) return formatSplineData(spline, false, COORDINATE_DECIMALS);
     }
     const polyline = simplifyPolyline(flattenSpline(spline, tolerance), tolerance);
     return formatPolylineData(polyline, COORDINATE_DECIMALS);

@@ -1,4 +1,5 @@
 import { CANVAS_SIZE } from '@/engine/constants';
+import { toRadians } from '@/engine/geometry/angles';
 import { clampNumber } from '@/engine/geometry/numbers';
 import type { Point } from '@/engine/geometry/types';
 
@@ -43,7 +44,7 @@ export const getAngleDeg = (vector: Point): number => {
 
 export const rotateVector = (vector: Point, rotationDeg: number): Point => {
     'worklet';
-    const radians = (rotationDeg * Math.PI) / 180;
+    const radians = toRadians(rotationDeg);
     const cosine = Math.cos(radians);
     const sine = Math.sin(radians);
     return { x: vector.x * cosine - vector.y * sine, y: vector.x * sine + vector.y * cosine };

@@ -6,6 +6,7 @@ import { getBoundsCenter } from '@/engine/geometry/bounds';
 import { HOLD_DELAY_MS } from '@/engine/gestures/toolPhase';
 import { createTestImage, createTestPath } from '@/engine/testing/paths';
 import { CORNER_CAMERA } from '@/engine/viewport/testing/viewports';
+import { advanceTime } from '@/testing/timers';
 
 import {
     findImages,
@@ -13,7 +14,6 @@ import {
     readPaths,
 } from '@/components/canvas/surface/testing/nativeTree';
 import {
-    advanceTime,
     readInk,
     renderSurface,
     runAction,
@@ -68,6 +68,20 @@ describe('the pen', () => {
         }, SHORT_DELAY_MS);
 
         expect(readInk()).toEqual({ live: ['M30.0 90.0h.01'], rendered: ['M20 50L100 50'] });
+    });
+
+    test('draws again in every cell that a long stroke has used', async () => {
+        await renderSurface();
+        await runAction(() => {
+            pressFingers([10, 10]);
+            movePointers([380, 830]);
+            movePointers([380, 830]);
+            releasePointers([380, 830]);
+        });
+
+        await runAction(() => pressFingers([300, 800]), SHORT_DELAY_MS);
+
+        expect(readInk().live).toHaveLength(1);
     });
 
     test('replaces its ink with a shape when it is held', async () => {

@@ -4,9 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { CORNER_CAMERA } from '@/engine/viewport/testing/viewports';
 
 import {
-    advanceTime,
     renderSurface,
     runAction,
+    settleSurface,
 } from '@/components/canvas/surface/testing/renderSurface';
 
 const renderRotatedSurface = () =>
@@ -51,7 +51,7 @@ test.each([
     const { getView } = await renderRotatedSurface();
 
     await fireEvent(getCompass(), 'accessibilityAction', { nativeEvent: { actionName } });
-    await advanceTime();
+    await settleSurface();
 
     expect(getView().rotationDeg).toBe(expected);
 });

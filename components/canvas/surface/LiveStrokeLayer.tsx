@@ -16,18 +16,20 @@ type LiveStrokeLayerProps = { editor: Editor; liveStrokes: LiveStrokes };
 const LiveStrokeLayer = ({ editor, liveStrokes }: LiveStrokeLayerProps): ReactElement[] => {
     const { cells, activeStroke, isSnapped, finishedStrokes } = liveStrokes;
     const releasedStrokeIds = useStore(liveStrokes.releasedStrokeIds);
+    const unmountedIndexes = useStore(liveStrokes.unmountedIndexes);
     const isPen = useStore(editor.state, (state) => state.tool === 'pen');
     const color = useStore(editor.state, (state) => state.style.strokeColor);
     if (!isPen) return [];
 
-    return cells.map((bounds, index) => (
+    const mountedIndexes = [...cells.keys()].filter((index) => !unmountedIndexes.includes(index));
+    return mountedIndexes.map((index) => (
         <LiveStrokeCell
             key={`${index} ${releasedStrokeIds[index]}`}
             activeStroke={activeStroke}
             isSnapped={isSnapped}
             finishedStrokes={finishedStrokes}
             index={index}
-            bounds={bounds}
+            bounds={cells[index]}
             releasedStrokeId={releasedStrokeIds[index] ?? 0}
             color={color}
         />

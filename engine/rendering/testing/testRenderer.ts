@@ -9,7 +9,7 @@ import { createTestEditor } from '@/engine/testing/testEditor';
 import type { Camera } from '@/engine/viewport/camera';
 import { createViewport } from '@/engine/viewport/testing/viewports';
 
-export const FRAME_DURATION_MS = 16;
+const FRAME_DURATION_MS = 16;
 
 const startTimer = (callback: () => void, delayMs: number) => {
     const timerId = setTimeout(callback, delayMs);

@@ -1,3 +1,4 @@
+import { toRadians } from '@/engine/geometry/angles';
 import {
     createRotation,
     createScaling,
@@ -13,7 +14,7 @@ const getOperationMatrix = (operation: ViewTransform[number]) => {
     if ('scaleX' in operation) return createScaling(operation.scaleX, 1);
     if ('scaleY' in operation) return createScaling(1, operation.scaleY);
     if ('scale' in operation) return createScaling(operation.scale, operation.scale);
-    return createRotation((parseFloat(operation.rotate) * Math.PI) / 180);
+    return createRotation(toRadians(parseFloat(operation.rotate)));
 };
 
 /** Returns the matrix that a view applies, about its centre, for a `transform` style. */

@@ -11,15 +11,20 @@ import {
     type LiveStroke,
 } from '@/engine/rendering/liveStroke';
 import type { SceneRenderer } from '@/engine/rendering/sceneRenderer';
+import { createFrameTask } from '@/engine/rendering/timeSlicing';
 import { createStore, type ReadonlyStore } from '@/engine/store';
 import { projectPoint, type Size } from '@/engine/viewport/camera';
 import type { Worklet } from '@/util/worklet';
 
+import { frameScheduler } from '@/hooks/canvas/surface/frameScheduler';
 import type { CanvasCamera } from '@/hooks/canvas/surface/useCanvasCamera';
 import { useStore } from '@/hooks/useStore';
 
 /** More finished strokes than a hand can draw while the tiles catch up. */
 const MAX_FINISHED_STROKE_COUNT = 8;
+
+/** Mounting all cells of a long stroke in the commit of its tiles would be a long task. */
+const MAX_MOUNTS_PER_FRAME = 4;
 
 export type LiveStrokes = Readonly<{
     cells: readonly Bounds[];
@@ -29,6 +34,8 @@ export type LiveStrokes = Readonly<{
     finishedStrokes: SharedValue<readonly LiveStroke[]>;
     /** For each cell index, the id of the last stroke there that the tiles have taken over. */
     releasedStrokeIds: ReadonlyStore<Readonly<Record<number, number>>>;
+    /** The indexes of released cells that a later frame mounts again. */
+    unmountedIndexes: ReadonlyStore<readonly number[]>;
     /** Call it after `event` has been scheduled for the editor. */
     drawToolEvent: Worklet<(event: ToolEvent) => void>;
 }>;
@@ -46,6 +53,7 @@ export const useLiveStroke = (
     const finishedStrokes = useSharedValue<readonly LiveStroke[]>([]);
     const strokeCount = useSharedValue(0);
     const [releasedStrokeIds] = useState(() => createStore<Record<number, number>>({}));
+    const [unmountedIndexes] = useState(() => createStore<readonly number[]>([]));
     const penStyle = useStore(editor.state, ({ tool, drawRefusal, style }) =>
         tool === 'pen' && !drawRefusal ? style : null,
     );
@@ -62,12 +70,28 @@ export const useLiveStroke = (
         },
     );
 
+    useEffect(() => {
+        const frameTask = createFrameTask(frameScheduler, () => {
+            const indexes = unmountedIndexes.getState();
+            if (indexes.length > 0) unmountedIndexes.setState(indexes.slice(MAX_MOUNTS_PER_FRAME));
+        });
+        const unsubscribe = unmountedIndexes.subscribe(frameTask.request);
+        return () => {
+            unsubscribe();
+            frameTask.cancel();
+        };
+    }, [unmountedIndexes]);
+
     const releaseStroke = useCallback(
         (strokeIdsByCell: Record<number, number>) =>
-            sceneRenderer.callWhenRendered(() =>
-                releasedStrokeIds.setState({ ...releasedStrokeIds.getState(), ...strokeIdsByCell }),
-            ),
-        [sceneRenderer, releasedStrokeIds],
+            sceneRenderer.callWhenRendered(() => {
+                const deferredIndexes = Object.keys(strokeIdsByCell)
+                    .map(Number)
+                    .slice(MAX_MOUNTS_PER_FRAME);
+                releasedStrokeIds.setState({ ...releasedStrokeIds.getState(), ...strokeIdsByCell });
+                unmountedIndexes.setState(unmountedIndexes.getState().concat(deferredIndexes));
+            }),
+        [sceneRenderer, releasedStrokeIds, unmountedIndexes],
     );
 
     const finishStroke = (stroke: LiveStroke): void => {
@@ -100,5 +124,13 @@ export const useLiveStroke = (
         }
     };
 
-    return { cells, activeStroke, isSnapped, finishedStrokes, releasedStrokeIds, drawToolEvent };
+    return {
+        cells,
+        activeStroke,
+        isSnapped,
+        finishedStrokes,
+        releasedStrokeIds,
+        unmountedIndexes,
+        drawToolEvent,
+    };
 };

@@ -10,7 +10,7 @@ import { frameScheduler } from '@/hooks/canvas/surface/frameScheduler';
 import { useStore } from '@/hooks/useStore';
 
 /** Mounting the cursors of a full room in one frame would be a long task. */
-const MAX_ADDITIONS_PER_FRAME = 8;
+const MAX_ADDITIONS_PER_FRAME = 4;
 
 export type UserIdentity = Pick<PresentUser, 'userId' | 'username' | 'color'>;
 

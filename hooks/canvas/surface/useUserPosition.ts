@@ -6,7 +6,7 @@ import { ZERO_VECTOR } from '@/engine/geometry/vectors';
 import type { Presence, PresentUser } from '@/sync/presence/types';
 
 /** A little longer than the 100 ms between presence updates, which hides their jitter. */
-const GLIDE_TIMING = { duration: 120, easing: Easing.linear };
+const INTERPOLATION_TIMING = { duration: 120, easing: Easing.linear };
 
 export const findUser = (users: Presence['users'], userId: string): PresentUser | undefined =>
     users.getState().find((user) => user.userId === userId);
@@ -21,7 +21,8 @@ export const useUserPosition = (users: Presence['users'], userId: string): Share
         let shownUser: PresentUser | undefined;
         const updatePosition = (): void => {
             const user = findUser(users, userId);
-            if (user && user !== shownUser) position.set(withTiming(copyPoint(user), GLIDE_TIMING));
+            if (user && user !== shownUser)
+                position.set(withTiming(copyPoint(user), INTERPOLATION_TIMING));
             shownUser = user;
         };
         updatePosition();

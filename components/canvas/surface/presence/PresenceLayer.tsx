@@ -40,6 +40,7 @@ const PresenceLayer = ({ users, camera, size, markerArea }: PresenceLayerProps):
                     {...user}
                     users={users}
                     sharedCamera={camera.sharedCamera}
+                    screenWidth={size.width}
                 />
             ))}
             {markedUsers.map((user) => (

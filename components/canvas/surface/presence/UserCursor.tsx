@@ -1,7 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    type SharedValue,
+} from 'react-native-reanimated';
 
+import { clampNumber } from '@/engine/geometry/numbers';
 import { getScreenOffset, type Camera } from '@/engine/viewport/camera';
 import type { Presence } from '@/sync/presence/types';
 import { getContrastingTextColor } from '@/util/contrast';
@@ -17,6 +22,7 @@ type UserCursorProps = {
     color: string;
     users: Presence['users'];
     sharedCamera: SharedValue<Camera>;
+    screenWidth: number;
 };
 
 /** A labelled dot. It moves on the UI runtime, so a presence update renders nothing. */
@@ -26,6 +32,7 @@ const UserCursor = ({
     color,
     users,
     sharedCamera,
+    screenWidth,
 }: UserCursorProps): ReactElement => {
     const position = useUserPosition(users, userId);
     const positionStyle = useAnimatedStyle(() => {
@@ -33,18 +40,31 @@ const UserCursor = ({
         return { transform: [{ translateX: x }, { translateY: y }] };
     });
 
+    // Near the right side, the label moves left until it ends at the dot.
+    const labelWidth = useSharedValue(0);
+    const labelStyle = useAnimatedStyle(() => {
+        const { x } = getScreenOffset(sharedCamera.get(), position.get());
+        const overflow = x + labelWidth.get() - screenWidth / 2;
+        return { transform: [{ translateX: -clampNumber(overflow, 0, labelWidth.get()) }] };
+    });
+
     return (
         <Animated.View style={[styles.cursor, positionStyle]}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <AppText
-                variant="captionStrong"
-                color={getContrastingTextColor(color)}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                style={[styles.label, { backgroundColor: color }]}
+            <Animated.View
+                style={labelStyle}
+                onLayout={(event) => labelWidth.set(event.nativeEvent.layout.width)}
             >
-                {username}
-            </AppText>
+                <AppText
+                    variant="captionStrong"
+                    color={getContrastingTextColor(color)}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    style={[styles.label, { backgroundColor: color }]}
+                >
+                    {username}
+                </AppText>
+            </Animated.View>
         </Animated.View>
     );
 };

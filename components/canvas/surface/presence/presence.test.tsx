@@ -5,10 +5,10 @@ import type { PresenceEntry } from '@/sync/protocol/types';
 
 import { readAnimatedStyle } from '@/components/canvas/surface/testing/nativeTree';
 import {
-    advanceTime,
     readInk,
     renderSurface,
     runAction,
+    settleSurface,
 } from '@/components/canvas/surface/testing/renderSurface';
 import {
     movePointers,
@@ -38,7 +38,7 @@ describe('another user', () => {
         const { moveAda } = await renderRoom(195);
         const getOffset = () =>
             (
-                readAnimatedStyle(screen.getByText('ada').parent!).transform as {
+                readAnimatedStyle(screen.getByText('ada').parent!.parent!).transform as {
                     translateX: number;
                 }[]
             )[0].translateX;
@@ -47,8 +47,18 @@ describe('another user', () => {
         expect(getOffset()).toBeGreaterThan(0);
         expect(getOffset()).toBeLessThan(100);
 
-        await advanceTime();
+        await settleSurface();
         expect(getOffset()).toBe(100);
+    });
+
+    test('has a label that stays on the screen near its right side', async () => {
+        await renderRoom(370);
+        const label = screen.getByText('ada').parent!;
+
+        await fireEvent(label, 'layout', { nativeEvent: { layout: { width: 150 } } });
+        await settleSurface();
+
+        expect(readAnimatedStyle(label).transform).toEqual([{ translateX: -130 }]);
     });
 
     test('disappears after falling silent', async () => {
@@ -74,7 +84,7 @@ describe('another user', () => {
         const { getView } = await renderRoom(9000);
 
         await fireEvent.press(screen.getByLabelText('Jump to ada'));
-        await advanceTime();
+        await settleSurface();
 
         expect(getView().x).toBe(9000);
         expect(screen.queryByLabelText('Jump to ada')).toBeNull();

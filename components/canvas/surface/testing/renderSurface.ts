@@ -1,5 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '@/testing/timers';
+
 import { readPaths } from '@/components/canvas/surface/testing/nativeTree';
 import {
     createTestSurface,
@@ -10,8 +12,7 @@ import {
 /** Long enough for an animation to end, the camera to rest and every tile to be drawn. */
 const SETTLE_DURATION_MS = 1000;
 
-export const advanceTime = (durationMs = SETTLE_DURATION_MS) =>
-    act(() => jest.advanceTimersByTimeAsync(durationMs));
+export const settleSurface = () => advanceTime(SETTLE_DURATION_MS);
 
 /** Runs `action`, and then advances the fake timers by `durationMs`. */
 export const runAction = async (action: () => unknown, durationMs = SETTLE_DURATION_MS) => {
