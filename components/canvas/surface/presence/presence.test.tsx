@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PRESENCE_EXPIRY_MS } from '@/sync/presence/presenceReceiver';
 import type { PresenceEntry } from '@/sync/protocol/types';
+import { advanceTime } from '@/testing/timers';
 
 import { readAnimatedStyle } from '@/components/canvas/surface/testing/nativeTree';
 import {
