@@ -14,7 +14,7 @@ export const downloadNextPage = async (
     download: DownloadState,
 ): Promise<void> => {
     // Pages must not pile up in memory while storage is full.
-    await awaitWhileActive(stored.flush());
+    await awaitWhileActive(stored.flushWrites());
     const request = ports.api.getPaths(stored.location.drawingId, download.cursor);
     const page = await awaitWhileActive(request);
 

@@ -75,7 +75,7 @@ export const createQueueSender = (
     };
 
     const sendOperations = async (operations: readonly QueuedOperation[]): Promise<void> => {
-        await awaitWhileActive(stored.flush());
+        await awaitWhileActive(stored.flushWrites());
         const batch = batchSender.encodeBatch(drawingId, operations);
         const results = await awaitWhileActive(batchSender.sendBatch(batch));
 

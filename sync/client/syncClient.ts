@@ -18,7 +18,7 @@ const MIN_PROGRESS_OPERATION_COUNT = 200;
 /** Keeps one replica equal to the server for the lifetime of one socket connection. */
 export type SyncClient = {
     /** Starts whatever work there is. An open drawing is also kept in its room. */
-    run(isOpen: boolean): void;
+    startSync(isOpen: boolean): void;
     skipBackoff(): void;
     isInRoom(): boolean;
     /** Whether the replica has reached the head that the server reported on joining. */
@@ -51,8 +51,8 @@ export const createSyncClient = (
 
     const scope: ClientScope = { ...context, stored, replica, awaitWhileActive };
     const follower = createLogFollower(scope);
-    const headTimer = createTimer(clock, () => receiveLoop.run());
-    const gapTimer = createTimer(clock, () => receiveLoop.run());
+    const headTimer = createTimer(clock, () => receiveLoop.runSteps());
+    const gapTimer = createTimer(clock, () => receiveLoop.runSteps());
 
     const getSequenceNumber = (): number => stored.getMetadata().position.sequenceNumber;
 
@@ -138,9 +138,9 @@ export const createSyncClient = (
     });
 
     return {
-        run: (isDrawingOpen) => {
+        startSync: (isDrawingOpen) => {
             isOpen = isDrawingOpen;
-            loops.forEach((loop) => loop.run());
+            loops.forEach((loop) => loop.runSteps());
         },
         skipBackoff: () => loops.forEach((loop) => loop.skipBackoff()),
         isInRoom: () => isInRoom,

@@ -21,7 +21,7 @@ export type Catalog = {
     drawingChanges: Emitter<LocalDrawing>;
     getPhase(): LibraryState['phase'];
     /** Reads the heads, unless that has already succeeded. */
-    load(): Promise<void>;
+    loadHeads(): Promise<void>;
     findDrawing(drawingId: string): LocalDrawing | undefined;
     /** Throws when there is no such drawing. */
     getDrawing(drawingId: string): LocalDrawing;
@@ -107,14 +107,14 @@ export const createCatalog = (context: LibraryContext): Catalog => {
 
     const reconcileDrawings = (): void =>
         drawingsByDirectory.forEach((drawing) => {
-            if (drawing.stored.location.userId !== null) drawing.reconcile();
+            if (drawing.stored.location.userId !== null) drawing.reconcileParts();
         });
 
     return {
         listChanges,
         drawingChanges,
         getPhase: () => phase,
-        load: coalesceTask(async () => {
+        loadHeads: coalesceTask(async () => {
             if (phase === 'ready') return;
             try {
                 await listStoredDrawings();
@@ -151,7 +151,7 @@ export const createCatalog = (context: LibraryContext): Catalog => {
             const drawing = buildDrawing(location, head);
             try {
                 drawing.stored.updateMetadata(await writeContent(drawing.stored));
-                await drawing.stored.flush();
+                await drawing.stored.flushWrites();
             } catch (error) {
                 drawing.dispose();
                 await removeData(location).catch(ignoreError);

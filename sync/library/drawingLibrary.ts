@@ -51,7 +51,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
         <Arguments extends unknown[], Result>(run: (...values: Arguments) => Promise<Result>) =>
         async (...values: Arguments): Promise<Result> => {
             try {
-                await catalog.load();
+                await catalog.loadHeads();
                 return await run(...values);
             } finally {
                 summaries.publishState();
@@ -80,14 +80,14 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
     ): Promise<void> => {
         const { stored } = catalog.getDrawing(drawingId);
         changeSettings(stored, changes);
-        return stored.flush();
+        return stored.flushWrites();
     };
 
     const updateQueue = (drawingId: string, update: (replica: Replica) => void): Promise<void> =>
         sessions.runWithSession(drawingId, async (shared) => {
             const { drawing, replica } = await shared.waitForLoadedDrawing();
             update(replica);
-            await drawing.stored.flush();
+            await drawing.stored.flushWrites();
         });
 
     const hasLostAccess = ({ stored }: LocalDrawing): boolean =>
@@ -125,7 +125,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
             catalog.listChanges.emit();
             summaries.publishState();
             // A failure is reported as the `failed` phase.
-            await catalog.load().catch(ignoreError);
+            await catalog.loadHeads().catch(ignoreError);
             summaries.publishState();
         },
         createOfflineDrawing: createCommand(
@@ -133,7 +133,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
                 (await offlineCopies.createOfflineDrawing(drawing, 'reject')).drawingId,
         ),
         recordOnlineDrawing: createCommand((drawing) =>
-            onlineDrawings.recordDrawing(drawing).stored.flush(),
+            onlineDrawings.recordDrawing(drawing).stored.flushWrites(),
         ),
         renameDrawing: createCommand((drawingId, title) => updateSettings(drawingId, { title })),
         setDefaultPalette: createCommand((drawingId, defaultPalette) =>
@@ -168,7 +168,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
                 const copy = await offlineCopies.copyWithQueue(source);
                 replica.discardOperations(copiedFailures);
                 const canRemove = isAccessLost && replica.state.queue.size === 0;
-                await (canRemove ? catalog.removeDrawing(drawing) : drawing.stored.flush());
+                await (canRemove ? catalog.removeDrawing(drawing) : drawing.stored.flushWrites());
                 return copy;
             }),
         ),
@@ -188,7 +188,7 @@ export const createDrawingLibrary = (devicePorts: SyncPorts): DrawingLibrary => 
         cancelMoveOnline: createCommand(async (drawingId) => {
             const drawing = catalog.getDrawing(drawingId);
             mover.cancelMove(drawing);
-            await drawing.stored.flush();
+            await drawing.stored.flushWrites();
             // A refresh deletes the cancelled target from the server.
             mover.waitUntilStopped(drawingId).then(resumeOnlineWork).catch(ignoreError);
         }),

@@ -26,11 +26,11 @@ export type LocalDrawing = {
     changes: Emitter<void>;
     rejections: Emitter<string>;
     /** Keeps the drawing open until the returned function is called. */
-    open(): () => void;
+    retainParts(): () => void;
     isOpen(): boolean;
     isUnreadable(): boolean;
     /** Starts and stops parts after a change of the user or of the connection. */
-    reconcile(): void;
+    reconcileParts(): void;
     retry(): void;
     dispose(): void;
 };
@@ -56,7 +56,7 @@ export const createLocalDrawing = (
         location,
         head: head ?? UNREADABLE_HEAD,
         previousRemoval,
-        onChange: () => reconcile(),
+        onChange: () => reconcileParts(),
     });
     let shownAccessLoss = stored.getMetadata().accessLoss;
     let openCount = 0;
@@ -90,7 +90,7 @@ export const createLocalDrawing = (
             isUnreadable = true;
         }
         isLoadingReplica = false;
-        reconcile();
+        reconcileParts();
     };
 
     const reconcileReplica = (): void => {
@@ -112,7 +112,7 @@ export const createLocalDrawing = (
             parts.content?.startClose(isOpen);
         } else if (!parts.content && parts.replica && !download && !isUnreadable) {
             const view = views[getViewKey(context)] ?? null;
-            parts.content = openContent(ports, stored, parts.replica.state, view, reconcile);
+            parts.content = openContent(ports, stored, parts.replica.state, view, reconcileParts);
         }
     };
 
@@ -122,8 +122,8 @@ export const createLocalDrawing = (
             parts.client = null;
             return;
         }
-        parts.client ??= createSyncClient(context, stored, parts.replica, reconcile);
-        parts.client.run(isOpen());
+        parts.client ??= createSyncClient(context, stored, parts.replica, reconcileParts);
+        parts.client.startSync(isOpen());
     };
 
     const reconcileAccess = (): void => {
@@ -138,7 +138,7 @@ export const createLocalDrawing = (
         }
     };
 
-    const reconcile = (): void => {
+    const reconcileParts = (): void => {
         if (isDisposed) return;
         reconcileAccess();
         reconcileContent();
@@ -149,9 +149,9 @@ export const createLocalDrawing = (
 
     const retry = (): void => {
         isUnreadable = head === null;
-        if (stored.hasWriteError()) stored.flush().catch(ignoreError);
+        if (stored.hasWriteError()) stored.flushWrites().catch(ignoreError);
         parts.client?.skipBackoff();
-        reconcile();
+        reconcileParts();
     };
 
     return {
@@ -159,17 +159,17 @@ export const createLocalDrawing = (
         parts,
         changes,
         rejections,
-        open: () => {
+        retainParts: () => {
             openCount += 1;
             retry();
             return () => {
                 openCount -= 1;
-                reconcile();
+                reconcileParts();
             };
         },
         isOpen,
         isUnreadable: () => isUnreadable,
-        reconcile,
+        reconcileParts,
         retry,
         dispose: () => {
             isDisposed = true;

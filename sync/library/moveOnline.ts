@@ -105,7 +105,7 @@ export const createMover = (
 
         const move = beginMove(original);
         const transfer = createMoveTransfer(context, catalog, original.drawing, move);
-        await original.drawing.stored.flush();
+        await original.drawing.stored.flushWrites();
         try {
             await transfer.createTarget();
         } catch (error) {

@@ -68,7 +68,7 @@ export const createMoveTransfer = (
             if (!getMove().imageUrls[fileName]) await uploadImage(fileName);
         }
         // A committed path's `imageUrl` never changes, so a restart must find the same URLs.
-        await stored.flush();
+        await stored.flushWrites();
 
         // An operation takes its path's id, so sending it again after a restart changes nothing.
         const operations = batchPaths.map((path) => ({

@@ -32,7 +32,7 @@ export const getImageUrls = (paths: readonly PathRecord[]): string[] => {
 /** A drawing's content writes the thumbnail when it closes. */
 const writeFirstThumbnail = async (drawing: LocalDrawing): Promise<void> => {
     if (!drawing.stored.getMetadata().isThumbnailStale) return;
-    const closeDrawing = drawing.open();
+    const closeDrawing = drawing.retainParts();
     while (!drawing.parts.content && !drawing.isUnreadable()) await drawing.changes.waitForNext();
     closeDrawing();
 };

@@ -47,7 +47,7 @@ export const createOfflineCopies = (context: LibraryContext, catalog: Catalog): 
     const createOfflineDrawing: OfflineCopies['createOfflineDrawing'] = async (drawing, policy) => {
         const { title, layers, sourceDrawingId, onProgress } = drawing;
         const allPaths = Array.from(drawing.paths ?? []);
-        await catalog.load();
+        await catalog.loadHeads();
         const source = sourceDrawingId && catalog.getDrawing(sourceDrawingId).stored.getMetadata();
         const imageSources = await loadImageSources(drawing, getImageUrls(allPaths), policy);
         const sourcePaths = allPaths.filter(

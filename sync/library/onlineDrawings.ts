@@ -113,13 +113,13 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
                 if (cancelledIds.has(remote.id)) return api.deleteDrawing(remote.id);
                 if (moveTargetIds.has(remote.id) || !acceptRevision(remote.id, revision))
                     return null;
-                return storeDrawing(remote).stored.flush();
+                return storeDrawing(remote).stored.flushWrites();
             }),
         );
     };
 
     const refreshDrawings = coalesceTask(async () => {
-        await catalog.load();
+        await catalog.loadHeads();
         const userId = context.getUserId();
         if (userId === null) return;
 
@@ -171,7 +171,7 @@ export const createOnlineDrawings = (context: LibraryContext, catalog: Catalog):
                 updatedAt: context.ports.clock.getTime(),
                 download: INITIAL_DOWNLOAD,
             });
-            return catalog.insertDrawing(stored.location, head).stored.flush();
+            return catalog.insertDrawing(stored.location, head).stored.flushWrites();
         },
     };
 };

@@ -11,7 +11,7 @@ export const COMPACTION_ENTRY_COUNT = 500;
 
 export type Compactor = {
     /** Moves the overlay into the snapshot and leaves only the queue in the log. */
-    compact(): Promise<void>;
+    compactLog(): Promise<void>;
     /** Never rejects: after a failure the log stays valid, and grows until the next attempt. */
     compactIfDue(): Promise<void>;
 };
@@ -42,7 +42,7 @@ export const createCompactor = (
     const getReclaimableCount = (): number =>
         state.getEntryCount() - state.queue.size - state.getFailedCount();
 
-    const compact = coalesceTask(async () => {
+    const compactLog = coalesceTask(async () => {
         if (getReclaimableCount() === 0) return;
         try {
             await switchSnapshot();
@@ -55,7 +55,7 @@ export const createCompactor = (
     });
 
     return {
-        compact,
+        compactLog,
         compactIfDue: async () => {
             // A compaction writes the queue again, so a long queue postpones it.
             const isDue =
@@ -63,7 +63,7 @@ export const createCompactor = (
                 state.getEntryCount() >= entryCountAtLastAttempt + COMPACTION_ENTRY_COUNT;
             if (!isDue) return;
             entryCountAtLastAttempt = state.getEntryCount();
-            await compact().catch(ignoreError);
+            await compactLog().catch(ignoreError);
         },
     };
 };

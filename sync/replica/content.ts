@@ -156,7 +156,7 @@ export const openContent = (
         isClosing = true;
         await loading;
         if (phase === 'complete') {
-            await Promise.allSettled([thumbnailWriter.write(), compactor.compact()]);
+            await Promise.allSettled([thumbnailWriter.writeThumbnail(), compactor.compactLog()]);
         }
         isClosing = false;
         if (isInUse()) return scheduleMaintenance();
@@ -174,7 +174,7 @@ export const openContent = (
             scheduleMaintenance();
         },
         listConfirmedPaths: async () => {
-            await compactor.compact();
+            await compactor.compactLog();
             return [...snapshot.getChunks()]
                 .sort((first, second) => (first.descriptor.id < second.descriptor.id ? -1 : 1))
                 .flatMap((chunk) => chunk.paths);

@@ -22,7 +22,7 @@ export type ThumbnailWriter = {
     /** Call it after each change. The thumbnail is written once the changes pause. */
     scheduleWrite(): void;
     /** Writes the thumbnail now, if it is stale. */
-    write(): Promise<void>;
+    writeThumbnail(): Promise<void>;
     cancelWrite(): void;
 };
 
@@ -31,7 +31,7 @@ export const createThumbnailWriter = (
     stored: StoredDrawing,
     document: ReadonlyDocument,
 ): ThumbnailWriter => {
-    const idleTimer = createTimer(clock, () => void write().catch(ignoreError));
+    const idleTimer = createTimer(clock, () => void writeThumbnail().catch(ignoreError));
     const imagePreviewsByUrl = new Map<string, string>();
 
     /** Returns null for an image that is not on the device. */
@@ -59,7 +59,7 @@ export const createThumbnailWriter = (
         return path;
     };
 
-    const write = coalesceTask(async () => {
+    const writeThumbnail = coalesceTask(async () => {
         idleTimer.cancel();
         const { isThumbnailStale, thumbnailPath: previousPath } = stored.getMetadata();
         if (!isThumbnailStale) return;
@@ -67,13 +67,13 @@ export const createThumbnailWriter = (
         const thumbnailPath = await writeFile();
         // The timer runs again when the document has changed during the write.
         stored.updateMetadata({ thumbnailPath, isThumbnailStale: idleTimer.isRunning() });
-        await stored.flush();
+        await stored.flushWrites();
         if (previousPath) await files.removePath(previousPath);
     });
 
     return {
         scheduleWrite: () => idleTimer.restart(THUMBNAIL_IDLE_DELAY_MS),
-        write,
+        writeThumbnail,
         cancelWrite: idleTimer.cancel,
     };
 };

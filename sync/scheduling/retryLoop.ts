@@ -12,7 +12,7 @@ export type StepStarter = () => Promise<void> | null;
 
 export type RetryLoop = {
     /** Runs steps until there is none. Does nothing during a step or a backoff. */
-    run(): void;
+    runSteps(): void;
     skipBackoff(): void;
     /** Returns the number of failed steps since the last successful one. */
     getFailureCount(): number;
@@ -48,7 +48,7 @@ export const createRetryLoop = (
     };
 
     return {
-        run: () => void runSteps(),
+        runSteps: () => void runSteps(),
         skipBackoff: () => {
             backoffTimer.cancel();
             void runSteps();

@@ -11,7 +11,7 @@ test('a retry loop doubles its backoff up to 30 seconds', async () => {
         return Promise.reject(new Error('No response'));
     };
 
-    createRetryLoop(clock, failStep, () => {}).run();
+    createRetryLoop(clock, failStep, () => {}).runSteps();
     await clock.advanceTime(100_000);
 
     const delays = attemptTimes.slice(1).map((time, index) => time - attemptTimes[index]);

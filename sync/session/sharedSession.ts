@@ -75,7 +75,7 @@ export const createSharedSession = (
                 ? [
                       drawing.changes.subscribe(publishStatus),
                       drawing.rejections.subscribe(rejections.emit),
-                      drawing.open(),
+                      drawing.retainParts(),
                   ]
                 : [];
         }
@@ -114,7 +114,7 @@ export const createSharedSession = (
         drawing?.stored.getMetadata().views[getViewKey(context)] ?? null;
 
     const getAttachedDrawing = async (): Promise<LocalDrawing> => {
-        await catalog.load();
+        await catalog.loadHeads();
         return catalog.getDrawing(drawingId);
     };
 
@@ -145,7 +145,7 @@ export const createSharedSession = (
             },
             subscribeToRejections: rejections.subscribe,
             waitUntilLoaded: async () => (await waitForLoadedDrawing()).content.document,
-            waitUntilPersisted: async () => drawing?.stored.flush(),
+            waitUntilPersisted: async () => drawing?.stored.flushWrites(),
             retry: () => {
                 context.ports.realtime.reconnect();
                 drawing?.retry();

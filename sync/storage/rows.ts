@@ -62,14 +62,14 @@ export const removeRows = async (
 export type RowWriter = {
     addRow(key: string, value: string): Promise<void>;
     /** Writes the remaining rows, which always include the last one added. */
-    flush(): Promise<void>;
+    flushWrites(): Promise<void>;
 };
 
 export const createRowWriter = (setMany: KeyValueStorage['setMany']): RowWriter => {
     let rows: [key: string, value: string][] = [];
     let totalLength = 0;
 
-    const flush = (): Promise<void> => {
+    const flushWrites = (): Promise<void> => {
         const entries = Object.fromEntries(rows);
         rows = [];
         totalLength = 0;
@@ -79,11 +79,11 @@ export const createRowWriter = (setMany: KeyValueStorage['setMany']): RowWriter 
     return {
         addRow: async (key, value) => {
             if (rows.length >= MAX_KEYS_PER_CALL || totalLength >= MAX_LENGTH_PER_CALL) {
-                await flush();
+                await flushWrites();
             }
             rows.push([key, value]);
             totalLength += value.length;
         },
-        flush,
+        flushWrites,
     };
 };

@@ -89,6 +89,6 @@ export const writeSnapshot = async (
     for (const manifest of splitIntoBatches(descriptors, DESCRIPTORS_PER_MANIFEST)) {
         manifestIds.push(await addSnapshotRow(manifest));
     }
-    if (manifestIds.length > 0) await writer.flush();
+    if (manifestIds.length > 0) await writer.flushWrites();
     return { manifestIds, chunks };
 };

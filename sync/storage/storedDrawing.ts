@@ -37,7 +37,7 @@ export type StoredDrawing = {
     /** Visits the entries that are in storage. Rejects when one is missing or damaged. */
     readLog(visitEntry: (entry: LogEntry) => void): Promise<void>;
     /** Resolves when every earlier change is in storage, and rejects when the write fails. */
-    flush(): Promise<void>;
+    flushWrites(): Promise<void>;
     hasUnwrittenChanges(): boolean;
     hasWriteError(): boolean;
     createRowWriter(): RowWriter;
@@ -68,7 +68,7 @@ export const createStoredDrawing = (
     { storage, clock }: StoragePorts,
     { location, head, previousRemoval, onChange }: StoredDrawingOptions,
 ): StoredDrawing => {
-    const retryTimer = createTimer(clock, () => void flush().catch(ignoreError));
+    const retryTimer = createTimer(clock, () => void flushWrites().catch(ignoreError));
     let writtenHead = head;
     let metadata = head.metadata;
     let buffer = EMPTY_BUFFER;
@@ -115,14 +115,14 @@ export const createStoredDrawing = (
         const end = await addLogRows(writer, log.entries);
         const nextHead = { log: { start, end }, metadata: nextMetadata };
         await writer.addRow(getHeadKey(location), encodeHead(nextHead));
-        await writer.flush();
+        await writer.flushWrites();
         writtenHead = nextHead;
     };
 
     // Every change replaces `metadata`, so its identity also tells whether the log has changed.
     const hasUnwrittenChanges = (): boolean => metadata !== writtenHead.metadata;
 
-    const flush = coalesceTask(async () => {
+    const flushWrites = coalesceTask(async () => {
         if (!hasUnwrittenChanges()) return;
         const log = buffer;
         buffer = EMPTY_BUFFER;
@@ -143,7 +143,7 @@ export const createStoredDrawing = (
         if (isStopped) return;
         buffer = mergeBuffers(buffer, log);
         metadata = { ...metadata, ...changes };
-        flush().catch(ignoreError);
+        flushWrites().catch(ignoreError);
         onChange();
     };
 
@@ -167,12 +167,12 @@ export const createStoredDrawing = (
                 }
             }
         },
-        flush,
+        flushWrites,
         hasUnwrittenChanges,
         hasWriteError: () => failureCount > 0,
         createRowWriter: () => createRowWriter(setMany),
         removeStaleRows: async (snapshotRowIds) => {
-            await flush();
+            await flushWrites();
             const prefix = `${getDrawingDirectory(location)}/`;
             const staleKeys = (await storage.getAllKeys()).filter((key) => {
                 const row = key.startsWith(prefix) ? parseKey(key) : null;
