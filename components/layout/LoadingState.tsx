@@ -12,22 +12,23 @@ const MAX_WIDTH = 320;
 
 type LoadingStateProps = {
     message?: string;
-    /** From 0 to 1. When set, a progress bar replaces the spinner. */
+    /** From 0 to 1. Above 0, a progress bar replaces the spinner. */
     fraction?: number;
 };
 
-const LoadingState = ({ message, fraction }: LoadingStateProps): ReactElement => {
+const LoadingState = ({ message, fraction = 0 }: LoadingStateProps): ReactElement => {
     const formatMessage = useFormatMessage();
     const label = message ?? formatMessage('common.loading');
 
     return (
         <View style={styles.container}>
-            {fraction === undefined ? (
+            {fraction === 0 ? (
                 // Unlike `View`, this component does not translate `aria-label`.
                 <ActivityIndicator
                     accessible
                     size="large"
                     color={colors.link}
+                    accessibilityRole="progressbar"
                     accessibilityLabel={label}
                 />
             ) : (
