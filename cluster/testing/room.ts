@@ -18,9 +18,12 @@ import { getDocument, sortById } from '@/sync/testing/testWorld';
 export type RoomClient = NodeClient & { session: NodeSession };
 
 const openClients: NodeClient[] = [];
+const openSessions: NodeSession[] = [];
 
-export const closeClients = () =>
-    Promise.all(openClients.splice(0).map(({ library }) => library.setCurrentUser(null)));
+export const closeClients = async () => {
+    openSessions.splice(0).forEach((session) => session.close());
+    await Promise.all(openClients.splice(0).map(({ library }) => library.setCurrentUser(null)));
+};
 
 /** Opens a new drawing of the first user for all `users`, who connect to `urls` in rotation. */
 export const openRoom = async (users: readonly CurrentUser[], urls: readonly string[]) => {
@@ -34,7 +37,11 @@ export const openRoom = async (users: readonly CurrentUser[], urls: readonly str
     const { id, joinCode } = await clients[0].createDrawing();
     for (const client of clients.slice(1)) await client.joinDrawing(joinCode);
     return Promise.all(
-        clients.map(async (client) => ({ ...client, session: await client.openDrawing(id) })),
+        clients.map(async (client) => {
+            const session = await client.openDrawing(id);
+            openSessions.push(session);
+            return { ...client, session };
+        }),
     );
 };
 
