@@ -69,6 +69,8 @@ const createPhoneProject = (platform) => {
 module.exports = {
     // The first test of a file waits while Babel transforms the screens that it loads.
     testTimeout: 180_000,
+    // Restarts a worker that has grown, since each screen test file loads the whole app.
+    workerIdleMemoryLimit: '1GB',
     projects: [
         {
             ...nodeOptions,

@@ -167,8 +167,11 @@ describe('unread count', () => {
             contentSize: { width: 390, height: 3000 },
             layoutMeasurement: { width: 390, height: 500 },
         };
+        const messageList = screen.container
+            .queryAll(({ type }) => type === 'RCTScrollView')
+            .at(-1)!;
         for (const y of [2500, 2000]) {
-            await fireEvent.scroll(screen.getByText('Hello'), {
+            await fireEvent.scroll(messageList, {
                 nativeEvent: { ...sizes, contentOffset: { x: 0, y } },
             });
         }
