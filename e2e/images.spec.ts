@@ -131,6 +131,15 @@ test('a text file named .jpg is refused as damaged', async ({ guest }) => {
     await expect(guest.getByText('That image is damaged or incomplete')).toBeVisible();
 });
 
+test('a truncated image is refused as incomplete', async ({ guest }) => {
+    await openNewOfflineDrawing(guest);
+    const file = await createImageFile(guest);
+
+    await pickImage(guest, { ...file, buffer: file.buffer.subarray(0, -100) });
+
+    await expect(guest.getByText('That image is damaged or incomplete')).toBeVisible();
+});
+
 test('a failed upload removes its placeholder and shows a toast', async ({ member }) => {
     await openDrawingForMembers(member);
     const upload = await interceptUpload(member.page);

@@ -1,10 +1,10 @@
 import { createBilling } from '@/services/billing';
 import { clipboard } from '@/services/clipboard';
-import { files } from '@/services/files';
+import { files, readFileBytes } from '@/services/files';
 import { haptics } from '@/services/haptics';
 import { generateId } from '@/services/ids';
 import { createNetwork } from '@/services/network';
-import { photos } from '@/services/photos';
+import { createPhotos } from '@/services/photos';
 import { sharing } from '@/services/sharing';
 import { drawingStorage, storage } from '@/services/storage';
 import { createTokenStore } from '@/services/tokenStore';
@@ -16,7 +16,7 @@ export const createDeviceServices = (apiUrl: string): DeviceServices => ({
     storage,
     tokenStore: createTokenStore(storage),
     files,
-    photos,
+    photos: createPhotos(readFileBytes),
     sharing,
     clipboard,
     haptics,

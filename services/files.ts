@@ -19,6 +19,8 @@ const writeAtomically = async (
     await temporaryFile.move(targetFile, { overwrite: true });
 };
 
+export const readFileBytes = (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+
 export const files: FileService = {
     getUri: (path) => getFile(path).uri,
     hasFile: async (path) => getFile(path).exists,

@@ -2,7 +2,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
 import { encodeImagePreview } from '@/services/imageEncoding';
-import { photos } from '@/services/photos';
+import { createPhotos } from '@/services/photos';
 
 jest.mock('expo-image-picker', () => ({
     ...jest.requireActual('expo-image-picker'),
@@ -13,6 +13,9 @@ jest.mock('expo-image-manipulator', () => ({
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
     ImageManipulator: { manipulate: jest.fn() },
 }));
+
+const readBytes = jest.fn(async () => Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+const photos = createPhotos(readBytes);
 
 const mockPicker = (asset: object | null, isGranted = true) => {
     const image = {
@@ -85,6 +88,13 @@ it.each([
 
 it('reports a file that cannot be decoded as corrupt', async () => {
     mockPicker({}).context.renderAsync.mockRejectedValue(new Error('Decoding failed'));
+
+    await expect(photos.pickPhoto()).rejects.toMatchObject({ code: 'corrupt_image' });
+});
+
+it('reports a truncated file as corrupt', async () => {
+    mockPicker({});
+    readBytes.mockResolvedValueOnce(Uint8Array.of(0xff, 0xd8));
 
     await expect(photos.pickPhoto()).rejects.toMatchObject({ code: 'corrupt_image' });
 });

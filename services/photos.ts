@@ -9,6 +9,7 @@ import { openSettings } from 'expo-linking';
 
 import { encodeImage } from '@/services/imageEncoding';
 import type { Photo, PhotoService } from '@/services/types';
+import { isImageTruncated } from '@/util/imageTruncation';
 import { PhotoError } from '@/util/photoError';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
@@ -36,7 +37,8 @@ const encodeAsset = async (asset: ImagePickerAsset): Promise<Photo> => {
     return { uri, width, height, extension: isPng ? 'png' : 'jpg' };
 };
 
-export const photos: PhotoService = {
+/** `readBytes` reads the file at a URI that the picker returned. */
+export const createPhotos = (readBytes: (uri: string) => Promise<Uint8Array>): PhotoService => ({
     pickPhoto: async () => {
         const { granted, status } = await requestMediaLibraryPermissionsAsync();
         if (!granted) throw new PhotoError('photo_access_denied', `Photo access is ${status}`);
@@ -49,9 +51,13 @@ export const photos: PhotoService = {
         }).catch(throwDecodingError);
         if (!assets) return null;
 
-        checkAsset(assets[0]);
-        return encodeAsset(assets[0]).catch(throwDecodingError);
+        const [asset] = assets;
+        checkAsset(asset);
+        if (isImageTruncated(await readBytes(asset.uri))) {
+            throw new PhotoError('corrupt_image', 'The picked file has no end marker');
+        }
+        return encodeAsset(asset).catch(throwDecodingError);
     },
 
     openSystemSettings: () => openSettings(),
-};
+});

@@ -12,7 +12,7 @@ import { registerApp } from '@/registerApp';
 import { clipboard } from '@/services/clipboard';
 import { haptics } from '@/services/haptics';
 import { generateId } from '@/services/ids';
-import { photos } from '@/services/photos';
+import { createPhotos } from '@/services/photos';
 import { drawingStorage, storage } from '@/services/storage';
 import type { DeviceServices } from '@/services/types';
 
@@ -25,7 +25,7 @@ const loadBrowserServices = async (): Promise<DeviceServices> => {
         storage,
         tokenStore: browserTokenStore,
         files,
-        photos,
+        photos: createPhotos(async (uri) => (await fetch(uri)).bytes()),
         sharing: createBrowserSharing(files),
         clipboard,
         haptics,
