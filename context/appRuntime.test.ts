@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { PERSISTED_QUERY_OPTIONS } from '@/context/queryCache';
+import { getRoomQueryKey } from '@/context/roomQueries';
 import { buildMember } from '@/testing/builders';
 import { createErrorHandler } from '@/testing/fakeHttpServer';
 import { createFakeServices } from '@/testing/fakeServices';
@@ -47,6 +48,48 @@ describe('query cache', () => {
         await jest.advanceTimersByTimeAsync(2 * PERSIST_THROTTLE_MS);
 
         expect(await services.storage.getAllKeys()).not.toContain(cacheKey);
+    });
+});
+
+describe('room cache', () => {
+    const getMessagesKey = (index: number) => getRoomQueryKey(`drawing-${index}`, 'messages');
+
+    /** Caches one history after another, each of its own drawing, and starts the app again. */
+    const restartWithHistories = async (...histories: string[]) => {
+        const { queryClient, services } = await startApp({ member });
+        for (const [index, history] of histories.entries()) {
+            queryClient.setQueryData(getMessagesKey(index), history);
+            await jest.advanceTimersByTimeAsync(2 * PERSIST_THROTTLE_MS);
+        }
+        return startApp({ services });
+    };
+
+    it('is restored at the next launch as data to fetch again', async () => {
+        const { queryClient } = await restartWithHistories('history');
+
+        expect(queryClient.getQueryState(getMessagesKey(0))).toMatchObject({
+            data: 'history',
+            isInvalidated: true,
+        });
+    });
+
+    it('drops the oldest data when it is full', async () => {
+        const { queryClient } = await restartWithHistories(
+            '絵'.repeat(60_000),
+            '画'.repeat(60_000),
+        );
+
+        expect(queryClient.getQueryData(getMessagesKey(0))).toBeUndefined();
+        expect(queryClient.getQueryData(getMessagesKey(1))).toHaveLength(60_000);
+    });
+
+    it('is erased from storage at sign-out', async () => {
+        const { auth, services } = await restartWithHistories('history');
+
+        await auth.endSession();
+        await jest.advanceTimersByTimeAsync(2 * PERSIST_THROTTLE_MS);
+
+        expect(await services.storage.getAllKeys()).not.toContain(`room-cache:${member.id}`);
     });
 });
 
