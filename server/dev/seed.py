@@ -21,8 +21,9 @@ from lineflock.database import commit_transaction, db, get_current_time
 from lineflock.drawings.models import Drawing, Visibility
 from lineflock.drawings.schemas import CreateDrawingRequest, UpdateDrawingRequest
 from lineflock.drawings.services import create_drawing, update_drawing
-from lineflock.operations.log_writer import LogWriter
-from lineflock.operations.schemas import AnyOperation, parse_operation
+from lineflock.operations.locked_log import lock_log
+from lineflock.operations.log_writer import Author, LogWriter
+from lineflock.operations.prepared import PreparedOperation, prepare_operation
 from lineflock.participants.schemas import JoinRequest
 from lineflock.participants.services import join_drawing
 from lineflock.thumbnails.services import refresh_thumbnail
@@ -98,23 +99,31 @@ def publish_sketch(sketch: Sketch, authors: Sequence[User]) -> Drawing:
 
     z_values = count(1)
     for gesture in sketch.gestures:
-        layer_id = drawing.layers[gesture.layer_index].id
+        layer_id = str(drawing.layers[gesture.layer_index].id)
         payloads = [path | {"layerId": layer_id, "z": next(z_values)} for path in gesture.paths]
         append_operations(drawing, authors[gesture.author_index], build_adds(drawing, payloads))
     refresh_thumbnail(drawing.id)
     return drawing
 
 
-def append_operations(drawing: Drawing, user: User, operations: Sequence[AnyOperation]) -> None:
-    writer = LogWriter(drawing, operations)
+def append_operations(
+    drawing: Drawing, user: User, operations: Sequence[PreparedOperation]
+) -> None:
+    writer = LogWriter(lock_log(drawing.id, operations))
     for operation in operations:
-        writer.append(user, operation)
+        writer.append_operation(Author(str(user.id), user.username), operation)
     writer.write_rows()
+    db.session.refresh(drawing, ["sequence_number"])
 
 
-def build_adds(drawing: Drawing, payloads: Sequence[object]) -> list[AnyOperation]:
-    header = {"drawingId": drawing.id, "changeSetId": uuid4(), "clientTime": get_current_time()}
+def build_adds(drawing: Drawing, payloads: Sequence[object]) -> list[PreparedOperation]:
+    header = {
+        "drawingId": str(drawing.id),
+        "changeSetId": str(uuid4()),
+        "type": "add",
+        "clientTime": get_current_time(),
+    }
     return [
-        parse_operation(header | {"id": uuid4(), "type": "add", "pathId": uuid4(), "payload": item})
+        prepare_operation(header | {"id": str(uuid4()), "pathId": str(uuid4()), "payload": item})
         for item in payloads
     ]

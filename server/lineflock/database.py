@@ -7,7 +7,18 @@ from functools import partial
 from typing import Any, ClassVar, ParamSpec
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, event
+from sqlalchemy import (
+    DateTime,
+    Enum,
+    MetaData,
+    ScalarSelect,
+    Select,
+    Text,
+    event,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.orm import DeclarativeBase, Session
 
 P = ParamSpec("P")
@@ -61,6 +72,20 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
+
+
+def aggregate_as_json(statement: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
+    """Return a column that holds the rows of `statement` as a JSON array of objects."""
+    rows = func.json_agg(statement.subquery().table_valued())
+    return select(func.coalesce(rows, text("'[]'"))).scalar_subquery()
+
+
+def enable_autocommit() -> None:
+    """Let a context that only reads do without a transaction. Call this before its first query.
+
+    That saves two round trips, and the rollback on which psycopg discards its prepared statements.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 def call_after_commit(callback: Callable[P, object], *args: P.args, **kwargs: P.kwargs) -> None:

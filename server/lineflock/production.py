@@ -3,11 +3,11 @@
 from typing import Any
 from urllib.parse import unquote
 
-import socketio
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from lineflock.app import create_app
 from lineflock.production_settings import SMTP_PORTS, ProductionSettings
+from lineflock.realtime.room_manager import RedisRoomManager
 from lineflock.routing import ApiApplication
 
 # A Redis that stops answering must fail its callers quickly, not hold them.
@@ -29,7 +29,7 @@ def create_mail_config(settings: ProductionSettings) -> dict[str, Any]:
 
 def create_production_app(settings: ProductionSettings) -> ApiApplication:
     redis_url = str(settings.redis_url)
-    client_manager = socketio.RedisManager(redis_url, "lineflock", redis_options=REDIS_OPTIONS)
+    client_manager = RedisRoomManager(redis_url, "lineflock", redis_options=REDIS_OPTIONS)
     extension_config = {
         **create_mail_config(settings),
         "RATELIMIT_STORAGE_URI": redis_url,

@@ -4,7 +4,6 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import (
-    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -40,15 +39,13 @@ class ResponseModel(ApiModel):
 
 def format_timestamp(value: datetime) -> str:
     """Format as UTC with six fractional digits, so that text order equals time order."""
-    return value.astimezone(UTC).isoformat(timespec="microseconds").replace("+00:00", "Z")
+    return value.astimezone(UTC).isoformat("T", "microseconds").replace("+00:00", "Z")
 
 
 # The range leaves room for conversion to any time zone.
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1000, 1, 1, tzinfo=UTC), le=datetime(9000, 1, 1, tzinfo=UTC)),
-    # PostgreSQL cannot parse an offset beyond 15:59, which ISO 8601 allows.
-    AfterValidator(lambda value: value.astimezone(UTC)),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
@@ -56,6 +53,15 @@ Timestamp = Annotated[
 # Trimmed text that PostgreSQL can store: the pattern rejects NUL, and pydantic rejects lone
 # surrogates in any constrained string. Length constraints count code points after trimming.
 SafeText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+# A UUID as lower-case text, which validates and hashes several times faster than `UUID`.
+UuidText = Annotated[
+    str,
+    StringConstraints(
+        pattern=r"^[0-9A-Fa-f]{8}(-[0-9A-Fa-f]{4}){3}-[0-9A-Fa-f]{12}$", to_lower=True
+    ),
+    WithJsonSchema({"type": "string", "format": "uuid"}),
+]
 
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$", to_upper=True)]
 

@@ -25,6 +25,8 @@ DRAWING = {"id": str(uuid4()), "layers": [{"id": str(uuid4())}]}
         ("transform", [1e-160, 0, 0, 1e-160, 0, 0]),
         ("transform", [1, 0, 0, 1, 100_000, 0]),
         ("transform", [1, 0, 0, 1, 0]),
+        ("layerId", f"{uuid4()}\n"),
+        ("opacity", math.nan),
         ("strokeColor", "red"),
         ("fillColor", '#000000"/>'),
         ("strokeWidth", 65),
@@ -47,19 +49,43 @@ def test_canvas_bounds_apply_after_the_transform():
         build_add(DRAWING, anchors=anchors, transform=[1, 0, 0, 0.5, 500, 0])
     )
 
-    assert operation.payload.anchors == anchors
+    assert operation.payload["anchors"] == anchors
 
 
 def test_rounding_error_at_the_canvas_edge_is_accepted():
     anchors = [build_anchor(-0.01, 100_000.01)]
 
-    assert parse_operation(build_add(DRAWING, anchors=anchors)).payload.anchors == anchors
+    assert parse_operation(build_add(DRAWING, anchors=anchors)).payload["anchors"] == anchors
+
+
+def test_handle_limit_applies_after_the_transform():
+    anchors = [build_anchor(1, 1, outY=2_000_000)]
+
+    operation = parse_operation(build_add(DRAWING, anchors=anchors, transform=[1, 0, 0, 0.1, 0, 0]))
+
+    assert operation.payload["anchors"] == anchors
+
+
+def test_omitted_optional_fields_become_null():
+    operation = build_add(DRAWING)
+    payload = {name: value for name, value in operation["payload"].items() if value is not None}
+
+    assert parse_operation({**operation, "payload": payload}) == parse_operation(operation)
+
+
+def test_unknown_fields_are_dropped():
+    operation = build_add(DRAWING, anchors=[build_anchor(1, 1, pressure=1)], note="text")
+
+    payload = parse_operation(operation).payload
+
+    assert "note" not in payload
+    assert payload["anchors"] == [build_anchor(1, 1)]
 
 
 def test_colors_are_upper_cased():
     operation = parse_operation(build_add(DRAWING, strokeColor="#1a2b3c"))
 
-    assert operation.payload.stroke_color == "#1A2B3C"
+    assert operation.payload["strokeColor"] == "#1A2B3C"
 
 
 def test_layer_order_needs_distinct_ids():

@@ -3,9 +3,16 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 import pytest
+from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
+from lineflock.accounts.models import User
+from lineflock.database import db
+from lineflock.drawings.models import Role
 from lineflock.operations import group_commit, log_writer
+from lineflock.operations.locked_log import lock_log
+from lineflock.operations.prepared import prepare_operation
+from lineflock.participants.services import set_participant_role
 from tests.support.assertions import get_error, wait_until
 from tests.support.operations import build_add, build_delete, build_update
 
@@ -26,6 +33,19 @@ def submit_as_one_group(drawing, sockets):
         futures = [executor.submit(socket.call, "op", build_add(drawing)) for socket in sockets]
         wait_until(lambda: len(queue.submissions) == len(sockets))
     return [future.result() for future in futures]
+
+
+def submit_during_transaction(app, socket, operation, change_drawing):
+    """Send `operation` while a transaction that ran `change_drawing` holds the drawing's lock."""
+    count_waiting = text(
+        "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    with ThreadPoolExecutor(1) as executor, app.app_context():
+        change_drawing()
+        future = executor.submit(socket.call, "op", operation)
+        wait_until(lambda: db.session.scalar(count_waiting))
+        db.session.commit()
+    return future.result()
 
 
 def test_single_operation_gets_a_single_result(owner, drawing, socket):
@@ -173,6 +193,38 @@ def test_each_call_of_a_group_is_authorized_separately(editor, viewer, stranger,
 
     expected = [(403, "view_only"), None, (403, "not_participant")]
     assert [get_error(result) for result in results] == expected
+
+
+def test_role_change_during_the_wait_for_the_lock_applies(app, owner, editor, drawing):
+    def demote_editor():
+        user = db.session.get(User, owner.id)
+        set_participant_role(user, UUID(drawing["id"]), UUID(editor.id), Role.VIEWER)
+
+    result = submit_during_transaction(app, editor.connect(), build_add(drawing), demote_editor)
+
+    assert get_error(result) == (403, "view_only")
+
+
+def test_id_logged_during_the_wait_for_the_lock_gets_its_first_result(app, owner, drawing, socket):
+    operation = build_add(drawing)
+
+    def log_operation():
+        prepared = prepare_operation(operation)
+        writer = log_writer.LogWriter(lock_log(UUID(drawing["id"]), [prepared]))
+        writer.append_operation(log_writer.Author(owner.id, owner.username), prepared)
+        writer.write_rows()
+
+    result = submit_during_transaction(app, socket, operation, log_operation)
+
+    assert result["sequenceNumber"] == 1
+
+
+def test_upper_case_id_repeats_its_lower_case_form(drawing, socket):
+    operation = build_add(drawing)
+
+    results = socket.call("op", [operation, {**operation, "id": operation["id"].upper()}])
+
+    assert results[0] == results[1]
 
 
 def test_oversized_broadcast_carries_only_the_last_operation(drawing, socket, monkeypatch):

@@ -59,8 +59,9 @@ def test_join_does_not_wait_for_a_long_transaction(app, editor, drawing):
 
 def test_removal_during_a_join_kicks_the_socket(app, editor, drawing, monkeypatch):
     monkeypatch.setattr(events, "check_log_contains", lambda *_: remove_participants(app))
+    socket = editor.connect()
 
-    socket = editor.connect(drawing)
+    socket.call("drawing:join", {"drawingId": drawing["id"]})
 
     assert socket.get_events("kicked") == [{"drawingId": drawing["id"], "reason": "removed"}]
 

@@ -2,11 +2,12 @@
 
 from collections.abc import Collection
 from datetime import timedelta
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 import jwt
 from flask import g, request
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, cast, func, select
 from structlog.contextvars import bind_contextvars
 
 from lineflock.accounts.models import User, UserSession
@@ -17,12 +18,23 @@ from lineflock.settings import get_settings
 TOKEN_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=90)
 
-SELECT_SESSIONS = (
-    select(UserSession)
-    .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
-    .where(UserSession.expires_at > func.now())
-    .execution_options(populate_existing=True)
+# The subquery hides the array's length, for which PostgreSQL would plan every execution anew.
+SESSION_IDS = select(bindparam("session_ids", type_=ARRAY(Uuid))).scalar_subquery()
+# Whether a session is in the parameter `session_ids` and has not expired.
+IS_LISTED_SESSION = and_(
+    UserSession.id == any_(cast(SESSION_IDS, ARRAY(Uuid))), UserSession.expires_at > func.now()
 )
+SELECT_SESSIONS = (
+    select(UserSession).where(IS_LISTED_SESSION).execution_options(populate_existing=True)
+)
+
+
+class Account(Protocol):
+    @property
+    def is_suspended(self) -> bool: ...
+
+
+AnyAccount = TypeVar("AnyAccount", bound=Account)
 
 
 def create_unauthorized_error() -> ApiError:
@@ -65,13 +77,17 @@ def authenticate_token(token: str) -> UserSession:
     return session
 
 
-def get_active_user(session: UserSession | None) -> User:
-    """Return the user of `session`. Raise 401 for no session, and 403 for a suspended user."""
-    if session is None:
+def check_user_active(user: AnyAccount | None) -> AnyAccount:
+    """Return `user`. Raise 401 for none, and 403 for a suspended one."""
+    if user is None:
         raise create_unauthorized_error()
-    if session.user.is_suspended:
+    if user.is_suspended:
         raise ApiError(403, "account_suspended", "The account is suspended.")
-    return session.user
+    return user
+
+
+def get_active_user(session: UserSession | None) -> User:
+    return check_user_active(session.user if session else None)
 
 
 def authenticate_request() -> None:

@@ -1,28 +1,41 @@
 """The authorization check that every route and socket event shares."""
 
-from typing import NamedTuple
+from typing import NamedTuple, Protocol
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Uuid, and_, bindparam, select, update
 
 from lineflock.accounts.models import User
 from lineflock.database import db
 from lineflock.drawings.models import Drawing, Participant, ParticipantStatus, Role
 from lineflock.errors import ApiError
 
-SELECT_DRAWING = (
-    select(Drawing)
-    .where(Drawing.id == bindparam("drawing_id"))
-    .execution_options(populate_existing=True)
+DRAWING_ID = bindparam("requested_drawing_id", type_=Uuid)
+IS_LIVE_DRAWING = and_(Drawing.id == DRAWING_ID, Drawing.deleted_at.is_(None))
+
+SELECT_DRAWING = select(Drawing).where(IS_LIVE_DRAWING).execution_options(populate_existing=True)
+# Unlike SELECT FOR UPDATE, this writes a new row version, by which `lock_log` detects a change.
+LOCK_DRAWING = (
+    update(Drawing)
+    .where(IS_LIVE_DRAWING)
+    .values(participant_count=Drawing.participant_count)
+    .returning(Drawing)
+    .execution_options(populate_existing=True, synchronize_session=False)
 )
-# FOR NO KEY UPDATE, which does not block the foreign key checks of other transactions.
-SELECT_LOCKED_DRAWING = SELECT_DRAWING.with_for_update(key_share=True)
 SELECT_PARTICIPANT = (
     select(Participant)
     .where(Participant.drawing_id == bindparam("drawing_id"))
     .where(Participant.user_id == bindparam("user_id"))
     .execution_options(populate_existing=True)
 )
+
+
+class Membership(Protocol):
+    @property
+    def role(self) -> Role | None: ...
+
+    @property
+    def status(self) -> ParticipantStatus | None: ...
 
 
 class Access(NamedTuple):
@@ -40,16 +53,20 @@ def create_participant_removed_error() -> ApiError:
 
 def load_drawing(drawing_id: UUID, *, lock: bool = False) -> Drawing:
     """Return a live drawing. With `lock`, hold its row lock until the transaction ends."""
-    statement = SELECT_LOCKED_DRAWING if lock else SELECT_DRAWING
-    drawing = db.session.scalar(statement, {"drawing_id": drawing_id})
-    if drawing is None or drawing.deleted_at is not None:
+    statement = LOCK_DRAWING if lock else SELECT_DRAWING
+    drawing = db.session.scalar(statement, {DRAWING_ID.key: drawing_id})
+    if drawing is None:
         raise create_drawing_not_found_error()
     return drawing
 
 
-def check_role(participant: Participant | None, minimum_role: Role) -> Role:
+def check_role(participant: Membership | None, minimum_role: Role) -> Role:
     """Return the role of an active `participant` who has at least `minimum_role`, or raise 403."""
-    if participant is None or participant.status is ParticipantStatus.LEFT:
+    if (
+        participant is None
+        or participant.role is None
+        or participant.status is ParticipantStatus.LEFT
+    ):
         raise ApiError(403, "not_participant", "The user is not a participant of the drawing.")
     if participant.status is ParticipantStatus.REMOVED:
         raise create_participant_removed_error()

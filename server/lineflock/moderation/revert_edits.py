@@ -1,10 +1,9 @@
 """Finds the edits that undo one user's changes to a drawing."""
 
 from collections.abc import Iterable, Iterator, Sequence
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
-from pydantic import ValidationError
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
@@ -14,7 +13,7 @@ from lineflock.moderation.models import Revert
 from lineflock.moderation.replay import HistoryEntry, diff_properties, replay_layers, replay_path
 from lineflock.operations.history import read_payloads
 from lineflock.operations.models import Operation
-from lineflock.operations.payloads import PathPayload
+from lineflock.operations.payloads import PathPayload, check_geometry
 
 # Bounds memory, and the time between the queries during which other requests run.
 PATH_BATCH_SIZE = 100
@@ -55,7 +54,7 @@ def find_path_edits(
                 for number, author_id in zip(sequence_numbers, author_ids, strict=True)
             )
             if edit := find_path_edit(history):
-                edits.append(edit | {"pathId": path_id})
+                edits.append(edit | {"pathId": str(path_id)})
         yield edits
 
 
@@ -66,8 +65,8 @@ def find_path_edit(history: Iterable[HistoryEntry]) -> Edit | None:
     if target == latest:
         return {"type": "add", "payload": target} if is_deleted else None
     try:
-        PathPayload.model_validate(target)
-    except ValidationError:
+        check_geometry(cast(PathPayload, target))
+    except ValueError:
         # One user's anchors under another user's transform can lie outside the canvas.
         target |= {"anchors": latest["anchors"], "transform": latest["transform"]}
     return {"type": "add" if is_deleted else "update", "payload": target}

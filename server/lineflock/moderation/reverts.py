@@ -12,9 +12,10 @@ from lineflock.errors import ApiError
 from lineflock.moderation.models import Revert
 from lineflock.moderation.revert_edits import Edit, find_layer_edits, find_path_edits
 from lineflock.moderation.schemas import RevertResult
-from lineflock.operations.log_writer import LogWriter, broadcast_operations
-from lineflock.operations.schemas import parse_operation
-from lineflock.operations.storage import OperationRow
+from lineflock.operations.locked_log import lock_log
+from lineflock.operations.log_writer import Author, LogWriter, broadcast_operations
+from lineflock.operations.prepared import prepare_operation
+from lineflock.operations.rows import OperationRow
 from lineflock.participants.services import end_participation, load_participant
 
 
@@ -23,22 +24,24 @@ class RevertWriter:
 
     def __init__(self, drawing: Drawing, owner: User) -> None:
         self._drawing = drawing
-        self._owner = owner
+        self._author = Author(str(owner.id), owner.username)
         self._header = {
-            "drawingId": drawing.id,
-            "changeSetId": uuid4(),
+            "drawingId": str(drawing.id),
+            "changeSetId": str(uuid4()),
             "clientTime": get_current_time(),
         }
         self.last_rows: list[OperationRow] = []
 
     def append_edits(self, edits: list[Edit]) -> list[Edit]:
         """Append `edits`, and return those that the log rejects."""
-        operations = [parse_operation({"id": uuid4(), **self._header, **edit}) for edit in edits]
-        writer = LogWriter(self._drawing, operations, has_path_limit=False)
+        operations = [
+            prepare_operation({"id": str(uuid4()), **self._header, **edit}) for edit in edits
+        ]
+        writer = LogWriter(lock_log(self._drawing.id, operations), has_path_limit=False)
         rejected_edits = []
         for edit, operation in zip(edits, operations, strict=True):
             try:
-                writer.append(self._owner, operation)
+                writer.append_operation(self._author, operation)
             except ApiError:
                 rejected_edits.append(edit)
         self.last_rows = writer.write_rows() or self.last_rows
@@ -63,6 +66,7 @@ def revert_participant(owner: User, drawing_id: UUID, user_id: UUID) -> RevertRe
         rejected_edits += writer.append_edits(edits)
     # Deleting the participant's images may have made room for ones that the image limit rejected.
     rejected_edits = writer.append_edits(rejected_edits)
+    db.session.refresh(drawing, ["sequence_number"])
     revert.end_sequence_number = drawing.sequence_number
 
     # Clients fetch the gap before the last batch in pages.

@@ -1,20 +1,13 @@
 """The operations of one `op` call."""
 
 from dataclasses import dataclass
-from uuid import UUID
 
 from pydantic import ValidationError
 
-from lineflock.accounts.models import User
 from lineflock.errors import ApiError, convert_validation_error, create_field_error
-from lineflock.operations.log_writer import LogWriter
-from lineflock.operations.schemas import (
-    AnyOperation,
-    OperationAccepted,
-    OperationHeader,
-    OperationRejected,
-    parse_operation,
-)
+from lineflock.operations.log_writer import Author, LogWriter
+from lineflock.operations.prepared import PreparedOperation, prepare_operation
+from lineflock.operations.schemas import OperationAccepted, OperationHeader, OperationRejected
 
 MAX_BATCH_SIZE = 200
 
@@ -23,18 +16,18 @@ Result = OperationAccepted | OperationRejected
 
 @dataclass
 class InvalidOperation:
-    id: UUID
-    drawing_id: UUID
-    change_set_id: UUID
+    id: str
+    drawing_id: str
+    change_set_id: str
     error: ApiError
 
 
-Batch = list[AnyOperation | InvalidOperation]
+Batch = list[PreparedOperation | InvalidOperation]
 
 
-def parse_batch_item(data: object) -> AnyOperation | InvalidOperation:
+def parse_batch_item(data: object) -> PreparedOperation | InvalidOperation:
     try:
-        return parse_operation(data)
+        return prepare_operation(data)
     except ApiError as error:
         header = OperationHeader.model_validate(data)
         return InvalidOperation(header.id, header.drawing_id, header.change_set_id, error)
@@ -54,10 +47,10 @@ def parse_batch(items: list[object]) -> Batch:
     return batch
 
 
-def apply_batch(writer: LogWriter, user: User, batch: Batch) -> list[Result]:
+def apply_batch(writer: LogWriter, author: Author, batch: Batch) -> list[Result]:
     """Append `batch` in order. A rejection also rejects the rest of its change set."""
     results: list[Result] = []
-    rejected_change_set_ids: set[UUID] = set()
+    rejected_change_set_ids: set[str] = set()
     for operation in batch:
         try:
             if isinstance(operation, InvalidOperation):
@@ -65,7 +58,7 @@ def apply_batch(writer: LogWriter, user: User, batch: Batch) -> list[Result]:
             if operation.change_set_id in rejected_change_set_ids:
                 message = "An earlier operation with this changeSetId was rejected."
                 raise ApiError(409, "change_set_rejected", message)
-            results.append(writer.append(user, operation))
+            results.append(writer.append_operation(author, operation))
         except ApiError as error:
             rejected_change_set_ids.add(operation.change_set_id)
             results.append(OperationRejected(id=operation.id, error=error.to_response().error))

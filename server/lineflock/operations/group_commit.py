@@ -10,24 +10,16 @@ from dataclasses import dataclass, field
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from sqlalchemy import bindparam
-
-from lineflock.accounts.authentication import SELECT_SESSIONS, get_active_user
-from lineflock.accounts.models import UserSession
-from lineflock.database import commit_transaction, db
-from lineflock.drawings.access import check_role, load_drawing
-from lineflock.drawings.models import Participant, Role
+from lineflock.database import commit_transaction
+from lineflock.drawings.models import Role
+from lineflock.drawings.session_access import authorize_session
 from lineflock.errors import ApiError, convert_exception
 from lineflock.operations.batches import Batch, InvalidOperation, Result, apply_batch
-from lineflock.operations.log_writer import LogWriter
+from lineflock.operations.locked_log import lock_log
+from lineflock.operations.log_writer import Author, LogWriter, broadcast_operations
+from lineflock.operations.rows import OperationRow
 
 Outcome = list[Result] | ApiError
-
-SELECT_SENDERS = SELECT_SESSIONS.add_columns(Participant).outerjoin(
-    Participant,
-    (Participant.drawing_id == bindparam("drawing_id"))
-    & (Participant.user_id == UserSession.user_id),
-)
 
 
 @dataclass
@@ -47,59 +39,55 @@ class CommitQueue:
 commit_queues: WeakValueDictionary[UUID, CommitQueue] = WeakValueDictionary()
 
 
-def load_senders(
-    drawing_id: UUID, session_ids: list[UUID]
-) -> dict[UUID, tuple[UserSession, Participant | None]]:
-    rows = db.session.execute(
-        SELECT_SENDERS, {"drawing_id": drawing_id, "session_ids": session_ids}
-    )
-    return {session.id: (session, participant) for session, participant in rows}
-
-
-def write_group(drawing_id: UUID, group: list[Submission]) -> list[Outcome]:
+def write_group(
+    drawing_id: UUID, group: list[Submission]
+) -> tuple[list[Outcome], list[OperationRow]]:
     """Authorize and append each submission under the drawing's row lock."""
-    drawing = load_drawing(drawing_id, lock=True)
-    senders = load_senders(drawing_id, [submission.session_id for submission in group])
     valid_operations = [
         operation
         for submission in group
         for operation in submission.batch
         if not isinstance(operation, InvalidOperation)
     ]
-    writer = LogWriter(drawing, valid_operations)
+    log = lock_log(drawing_id, valid_operations, [submission.session_id for submission in group])
+    writer = LogWriter(log)
     outcomes: list[Outcome] = []
     for submission in group:
-        session, participant = senders.get(submission.session_id, (None, None))
         try:
-            user = get_active_user(session)
-            check_role(participant, Role.EDITOR)
-            outcomes.append(apply_batch(writer, user, submission.batch))
+            access = authorize_session(log.sessions, submission.session_id, Role.EDITOR)
+            author = Author(access.user_id, access.username)
+            outcomes.append(apply_batch(writer, author, submission.batch))
         except ApiError as error:
             outcomes.append(error)
-    writer.flush()
-    return outcomes
+    return outcomes, writer.write_rows()
 
 
-def commit_group(drawing_id: UUID, group: list[Submission]) -> None:
+def commit_group(drawing_id: UUID, group: list[Submission]) -> list[OperationRow]:
+    """Set the outcome of each submission, and return the committed operations."""
     try:
-        outcomes = write_group(drawing_id, group)
+        outcomes, rows = write_group(drawing_id, group)
         commit_transaction()
     except Exception as error:
-        outcomes = [convert_exception(error)] * len(group)
+        outcomes, rows = [convert_exception(error)] * len(group), []
     for submission, outcome in zip(group, outcomes, strict=True):
         submission.outcome.set_result(outcome)
+    return rows
 
 
 def commit_batch(session_id: UUID, batch: Batch) -> list[Result]:
     """Return the results of `batch` once it is committed, by this call or a concurrent one."""
-    drawing_id = batch[0].drawing_id
+    drawing_id = UUID(batch[0].drawing_id)
     submission = Submission(session_id, batch)
     queue = commit_queues.setdefault(drawing_id, CommitQueue())
     queue.submissions.append(submission)
+    committed_rows = []
     with queue.lock:
         if not submission.outcome.done():
             group, queue.submissions = queue.submissions, []
-            commit_group(drawing_id, group)
+            committed_rows = commit_group(drawing_id, group)
+    # Outside the lock, so that the next commit does not wait for Redis.
+    if committed_rows:
+        broadcast_operations(drawing_id, committed_rows)
     outcome = submission.outcome.result()
     if isinstance(outcome, ApiError):
         raise outcome

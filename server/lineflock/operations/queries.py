@@ -1,20 +1,20 @@
 """Reads of the log and the live paths. Stored payloads are embedded without being parsed."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 import orjson
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, and_, case, func, select, text, true
+from sqlalchemy import Row, Select, Text, and_, case, cast, func, select, text, true
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from lineflock.accounts.models import DELETED_USERNAME, User
 from lineflock.database import db
 from lineflock.drawings.models import Drawing
-from lineflock.errors import ApiError
 from lineflock.operations.models import Operation, Path
+from lineflock.operations.rows import OperationRow
 from lineflock.operations.schemas import OperationQuery, PathSnapshot
 from lineflock.pagination import decode_cursor, encode_cursor
 from lineflock.schemas import SequenceNumber, format_timestamp
@@ -26,34 +26,19 @@ OPERATION_CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(SequenceNumber)
 PATH_CURSOR_ADAPTER = TypeAdapter(UUID)
 
 
-def check_log_contains(
-    drawing: Drawing, sequence_number: int | None, server_time: datetime | None
-) -> None:
-    """Raise 409 when a client has confirmed an operation that the log lost in a restore."""
-    if not sequence_number:
-        return
-    logged_time: datetime | None = drawing.last_server_time
-    if sequence_number != drawing.sequence_number:
-        logged_time = db.session.scalar(
-            select(Operation.server_time).where(
-                Operation.drawing_id == drawing.id, Operation.sequence_number == sequence_number
-            )
-        )
-    if logged_time is None or server_time not in (None, logged_time):
-        message = f"The log has no operation with sequenceNumber {sequence_number} and serverTime."
-        raise ApiError(409, "log_diverged", message)
-
-
 def read_page_rows(
     statement: Select[*tuple[Any, ...]], key_column: InstrumentedAttribute[Any]
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return the first rows by `key_column`, up to either page limit, and the next cursor."""
+    """Return the first rows by `key_column`, up to either page limit, and the next cursor.
+
+    Each row ends with one more column than `statement` selects.
+    """
     page = statement.order_by(key_column).limit(MAX_PAGE_ROWS).subquery()
     row_size = func.coalesce(func.octet_length(page.c.payload), 0)
     end_offset = func.sum(row_size).over(order_by=page.c[key_column.key])
     sized_page = select(page, row_size.label("size"), end_offset.label("end_offset")).subquery()
     rows = db.session.execute(
-        select(sized_page)
+        select(*(sized_page.c[column.key] for column in page.c), sized_page.c.end_offset)
         .where(sized_page.c.end_offset - sized_page.c.size < MAX_PAGE_BYTES)
         .order_by(sized_page.c[key_column.key])
     ).all()
@@ -62,21 +47,30 @@ def read_page_rows(
     return rows, None
 
 
-def serialize_operation(row: Any) -> dict[str, object]:
-    """Build a `CommittedOperation` from `row`, which has `Operation`'s columns and `username`."""
-    return {
-        "id": row.id,
-        "drawingId": row.drawing_id,
-        "changeSetId": row.change_set_id,
-        "type": row.type,
-        "pathId": row.path_id,
-        "payload": row.payload and orjson.Fragment(row.payload),
-        "clientTime": format_timestamp(row.client_time),
-        "userId": row.user_id,
-        "username": row.username,
-        "sequenceNumber": row.sequence_number,
-        "serverTime": format_timestamp(row.server_time),
-    }
+def serialize_operations(drawing_id: UUID, rows: Iterable[OperationRow]) -> list[object]:
+    """Build a `CommittedOperation` from each of `rows`."""
+    drawing_id_text = str(drawing_id)
+    return [
+        {
+            "id": row.id,
+            "drawingId": drawing_id_text,
+            "changeSetId": row.change_set_id,
+            "type": row.type,
+            "pathId": row.path_id,
+            "payload": row.payload and orjson.Fragment(row.payload),
+            "clientTime": row.client_time,
+            "userId": row.user_id,
+            "username": row.username,
+            "sequenceNumber": row.sequence_number,
+            "serverTime": row.server_time,
+        }
+        for row in rows
+    ]
+
+
+def convert_operation_row(row: Row[*tuple[Any, ...]]) -> OperationRow:
+    *values, client_time, server_time, _end_offset = row
+    return OperationRow(*values, *map(format_timestamp, (client_time, server_time)))
 
 
 def read_operation_page(drawing_id: UUID, query: OperationQuery, **extra_fields: object) -> bytes:
@@ -89,13 +83,24 @@ def read_operation_page(drawing_id: UUID, query: OperationQuery, **extra_fields:
         else_=User.username,
     )
     rows, next_cursor = read_page_rows(
-        select(Operation, username.label("username"))
+        select(
+            Operation.sequence_number,
+            cast(Operation.id, Text),
+            cast(Operation.change_set_id, Text),
+            cast(Operation.user_id, Text),
+            username.label("username"),
+            Operation.type,
+            cast(Operation.path_id, Text),
+            Operation.payload,
+            Operation.client_time,
+            Operation.server_time,
+        )
         .outerjoin(User, User.id == Operation.user_id)
         .where(Operation.drawing_id == drawing_id)
         .where(Operation.sequence_number.between(since + 1, since + MAX_PAGE_ROWS)),
         Operation.sequence_number,
     )
-    items = [serialize_operation(row) for row in rows]
+    items = serialize_operations(drawing_id, map(convert_operation_row, rows))
     return orjson.dumps({"items": items, "nextCursor": next_cursor, **extra_fields})
 
 

@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
@@ -7,17 +6,17 @@ from typing_extensions import TypedDict
 
 from lineflock.drawings.schemas import LayerSchema
 from lineflock.errors import ErrorDetail, convert_validation_error
-from lineflock.operations.payloads import LayerOrder, LayerUpdate, PathPayload
+from lineflock.operations.payloads import CheckedPathPayload, LayerOrder, LayerUpdate, PathPayload
 from lineflock.pagination import Page, PageQuery
-from lineflock.schemas import ApiModel, ResponseModel, SequenceNumber, Timestamp, format_timestamp
+from lineflock.schemas import ApiModel, ResponseModel, SequenceNumber, Timestamp, UuidText
 
 
 class OperationHeader(ApiModel):
     """The fields without which an operation cannot be answered separately."""
 
-    id: UUID
-    drawing_id: UUID
-    change_set_id: UUID
+    id: UuidText
+    drawing_id: UuidText
+    change_set_id: UuidText
 
 
 class BaseOperation(OperationHeader):
@@ -28,13 +27,13 @@ class BaseOperation(OperationHeader):
 
 class PutPathOperation(BaseOperation):
     type: Literal["add", "update"]
-    path_id: UUID
-    payload: PathPayload
+    path_id: UuidText
+    payload: CheckedPathPayload
 
 
 class DeletePathOperation(BaseOperation):
     type: Literal["delete"]
-    path_id: UUID
+    path_id: UuidText
     payload: None = None
 
 
@@ -73,23 +72,19 @@ class OperationCall(RootModel[Any]):
 
 
 class OperationAccepted(TypedDict):
-    id: UUID
+    id: UuidText
     sequenceNumber: int
     serverTime: str
 
 
 def create_accepted_result(
-    operation_id: UUID, sequence_number: int, server_time: datetime
+    operation_id: str, sequence_number: int, server_time: str
 ) -> OperationAccepted:
-    return {
-        "id": operation_id,
-        "sequenceNumber": sequence_number,
-        "serverTime": format_timestamp(server_time),
-    }
+    return {"id": operation_id, "sequenceNumber": sequence_number, "serverTime": server_time}
 
 
 class OperationRejected(TypedDict):
-    id: UUID
+    id: UuidText
     error: ErrorDetail
 
 
@@ -137,11 +132,15 @@ class OperationPage(Page[CommittedOperation]):
     pass
 
 
-class PathSchema(PathPayload):
-    id: UUID
-    drawing_id: UUID
-    author_id: UUID | None
-    updated_at: Timestamp
+class PathMetadata(TypedDict):
+    id: UuidText
+    drawingId: UuidText
+    authorId: UuidText | None
+    updatedAt: Timestamp
+
+
+class PathSchema(PathPayload, PathMetadata):
+    pass
 
 
 class PathSnapshot(ResponseModel):

@@ -2,12 +2,13 @@ from lineflock.database import get_current_time
 from lineflock.drawings.access import check_access
 from lineflock.drawings.models import Role
 from lineflock.errors import ApiError
-from lineflock.presence.schemas import PresenceEntry, PresenceUpdate
+from lineflock.presence.schemas import PresenceBroadcast, PresenceEntry, PresenceUpdate
 from lineflock.presence.services import queue_entry
 from lineflock.realtime.connections import Connection
 from lineflock.realtime.events import EventBlueprint
+from lineflock.schemas import format_timestamp
 
-events = EventBlueprint(PresenceEntry)
+events = EventBlueprint(PresenceBroadcast)
 
 
 @events.on("presence")
@@ -21,13 +22,13 @@ def update_presence(connection: Connection, payload: PresenceUpdate) -> None:
         raise ApiError(409, "room_not_joined", "Send drawing:join before presence.")
     queue_entry(
         PresenceEntry(
-            drawing_id=payload.drawing_id,
-            user_id=connection.user_id,
-            username=connection.username,
+            drawingId=payload.drawing_id,
+            userId=connection.user_id,
+            username=connection.username or "",
             color=connection.cursor_color,
             x=payload.x,
             y=payload.y,
-            last_seen=get_current_time(),
+            lastSeen=format_timestamp(get_current_time()),
             stroke=None if role is Role.VIEWER else payload.stroke,
         )
     )

@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import AfterValidator, Field, RootModel, WithJsonSchema, field_validator
+from typing_extensions import TypedDict
 
 from lineflock.drawings.models import CANVAS_SIZE
 from lineflock.drawings.schemas import DrawingReference
 from lineflock.operations.payloads import Number, Opacity, StrokeWidth
-from lineflock.schemas import MAX_SAFE_INTEGER, ApiModel, HexColor, ResponseModel, Timestamp
+from lineflock.schemas import MAX_SAFE_INTEGER, ApiModel, HexColor
 
 MAX_NEW_POINT_COUNT = 128
 
@@ -45,12 +46,17 @@ class PresenceUpdate(DrawingReference):
     stroke: StrokePreview | None = None
 
 
-class PresenceEntry(ResponseModel):
-    drawing_id: UUID
-    user_id: UUID
+# A full room has 500 of these a second, and a `TypedDict` costs a fraction of a model.
+class PresenceEntry(TypedDict):
+    drawingId: UUID
+    userId: UUID
     username: str
     color: str
     x: float
     y: float
-    last_seen: Timestamp
+    lastSeen: Annotated[str, WithJsonSchema({"type": "string", "format": "date-time"})]
     stroke: StrokePreview | None
+
+
+class PresenceBroadcast(RootModel[list[PresenceEntry]]):
+    pass

@@ -33,14 +33,12 @@ def broadcast_pending_entries(app_context: AppContext, drawing_id: UUID) -> None
 
 
 def queue_entry(entry: PresenceEntry) -> None:
-    entries = pending_entries.get(entry.drawing_id)
+    drawing_id = entry["drawingId"]
+    entries = pending_entries.get(drawing_id)
     if entries is None:
-        entries = pending_entries[entry.drawing_id] = {}
-        socket_count = count_room_sockets(entry.drawing_id)
-        delay = min(MAX_TICK_SECONDS, TICK_SECONDS_PER_SOCKET * socket_count)
-        gevent.spawn_later(
-            delay, broadcast_pending_entries, current_app.app_context(), entry.drawing_id
-        )
-    if previous_entry := entries.get(entry.user_id):
-        entry.stroke = join_previews(previous_entry.stroke, entry.stroke)
-    entries[entry.user_id] = entry
+        entries = pending_entries[drawing_id] = {}
+        delay = min(MAX_TICK_SECONDS, TICK_SECONDS_PER_SOCKET * count_room_sockets(drawing_id))
+        gevent.spawn_later(delay, broadcast_pending_entries, current_app.app_context(), drawing_id)
+    if previous_entry := entries.get(entry["userId"]):
+        entry["stroke"] = join_previews(previous_entry["stroke"], entry["stroke"])
+    entries[entry["userId"]] = entry

@@ -15,10 +15,12 @@ from lineflock.accounts.authentication import (
     create_unauthorized_error,
     get_active_user,
 )
+from lineflock.database import enable_autocommit
 from lineflock.errors import ApiError, ErrorResponse, convert_exception
 from lineflock.realtime.connections import Connection
 from lineflock.realtime.events import EventBlueprint, SocketEvent
 from lineflock.realtime.packets import JsonPacket
+from lineflock.realtime.room_manager import RoomManager
 from lineflock.realtime.transport import MAX_UNHANDLED_BYTES, TransportMiddleware, current_socket
 
 
@@ -43,6 +45,7 @@ def authenticate_socket(sid: str, auth: object) -> Connection:
     token = auth.get("token") if isinstance(auth, dict) else None
     if not isinstance(token, str):
         raise create_unauthorized_error()
+    enable_autocommit()
     session = authenticate_token(token)
     user = get_active_user(session)
     return Connection(sid, session.id, user.id, user.username, user.cursor_color)
@@ -94,7 +97,7 @@ class EventDispatcher:
 def init_realtime(app: Flask, blueprints: Iterable[EventBlueprint]) -> None:
     events = {name: event for blueprint in blueprints for name, event in blueprint.events.items()}
     dispatcher = EventDispatcher(app, events)
-    SocketIO(app, **(SERVER_OPTIONS | app.config["SOCKETIO"]))
+    SocketIO(app, **(SERVER_OPTIONS | {"client_manager": RoomManager()} | app.config["SOCKETIO"]))
     server = app.extensions["socketio"].server
     server.on("connect", dispatcher.handle_connect)
     server.on("disconnect", dispatcher.handle_disconnect)
