@@ -18,6 +18,7 @@ from lineflock.operations.batches import Batch, InvalidOperation, Result, apply_
 from lineflock.operations.locked_log import lock_log
 from lineflock.operations.log_writer import Author, LogWriter, broadcast_operations
 from lineflock.operations.rows import OperationRow
+from lineflock.realtime.events import call_after_acknowledgement
 
 Outcome = list[Result] | ApiError
 
@@ -85,9 +86,9 @@ def commit_batch(session_id: UUID, batch: Batch) -> list[Result]:
         if not submission.outcome.done():
             group, queue.submissions = queue.submissions, []
             committed_rows = commit_group(drawing_id, group)
-    # Outside the lock, so that the next commit does not wait for Redis.
+    # The sender's next batch then waits neither for Redis nor for the echo of this one.
     if committed_rows:
-        broadcast_operations(drawing_id, committed_rows)
+        call_after_acknowledgement(lambda: broadcast_operations(drawing_id, committed_rows))
     outcome = submission.outcome.result()
     if isinstance(outcome, ApiError):
         raise outcome

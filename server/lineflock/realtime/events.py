@@ -4,12 +4,31 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar, get_type_hints
 
+import gevent
+from flask import current_app
 from pydantic import BaseModel, ValidationError
 
 from lineflock.errors import convert_validation_error
 from lineflock.realtime.connections import Connection
+from lineflock.realtime.transport import current_socket
 
 Handler = TypeVar("Handler", bound=Callable[[Connection, Any], object])
+
+
+def call_after_acknowledgement(callback: Callable[[], None]) -> None:
+    """Run `callback` once the current event's handler has returned and its answer is written."""
+    # A test client has no socket, and runs no event loop.
+    if current_socket.get() is None:
+        callback()
+        return
+    app_context = current_app.app_context()
+
+    def run_callback() -> None:
+        with app_context:
+            callback()
+
+    # Unlike `spawn`, a timer also lets the socket's writer run first.
+    gevent.spawn_later(0, run_callback)
 
 
 @dataclass(frozen=True)
