@@ -9,10 +9,12 @@ from lineflock.threads import run_in_thread
 
 # Compressing this much takes about a millisecond.
 MAX_INLINE_BYTES = 32 * 1024
+# On a page of paths, the default of 6 takes twice as long and saves a tenth of the bytes.
+GZIP_LEVEL = 4
 
 
 def init_compression(app: Flask) -> None:
-    app.config["COMPRESS_REGISTER"] = False
+    app.config.update(COMPRESS_REGISTER=False, COMPRESS_LEVEL=GZIP_LEVEL)
     compress = Compress(app)
 
     @app.after_request

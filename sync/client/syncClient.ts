@@ -1,4 +1,4 @@
-import { downloadNextPage } from '@/sync/client/download';
+import { createPageDownloader } from '@/sync/client/download';
 import { createLogFollower, type LoggedOperation } from '@/sync/client/logFollower';
 import { createQueueSender } from '@/sync/client/queueSender';
 import type { ClientScope, SyncContext } from '@/sync/client/types';
@@ -51,6 +51,7 @@ export const createSyncClient = (
 
     const scope: ClientScope = { ...context, stored, replica, awaitWhileActive };
     const follower = createLogFollower(scope);
+    const downloadNextPage = createPageDownloader(scope);
     const headTimer = createTimer(clock, () => receiveLoop.runSteps());
     const gapTimer = createTimer(clock, () => receiveLoop.runSteps());
 
@@ -99,7 +100,7 @@ export const createSyncClient = (
         if (isOpen && !isInRoom) return joinRoom();
         if (!headTimer.isRunning()) return checkHead();
         const { download } = stored.getMetadata();
-        if (download) return downloadNextPage(scope, download);
+        if (download) return downloadNextPage(download);
         return follower.hasGap() && !gapTimer.isRunning() ? follower.fetchNextPage() : null;
     };
 

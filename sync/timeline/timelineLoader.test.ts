@@ -32,3 +32,13 @@ it('requests only the missing pages after a failure', async () => {
 
     expect(getFailingPage.mock.calls).toEqual([[0], [2], [2], [4]]);
 });
+
+it('requests the next page before it replays the current one', async () => {
+    const getRecordedPage = jest.fn(getPage);
+    const rejectYield = () => Promise.reject(new Error('Cancelled'));
+
+    const loading = createTimelineLoader(getRecordedPage).loadTimeline(rejectYield);
+
+    await expect(loading).rejects.toThrow('Cancelled');
+    expect(getRecordedPage.mock.calls).toEqual([[0], [2]]);
+});

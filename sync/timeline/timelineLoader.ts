@@ -3,6 +3,7 @@ import { createStore, type ReadonlyStore } from '@/engine/store';
 import { createTimelinePlayer, type TimelinePlayer } from '@/engine/timeline/player';
 import { decodeLayers } from '@/sync/protocol/drawings';
 import { decodeEdit } from '@/sync/protocol/operations';
+import { createPagePrefetcher } from '@/sync/scheduling/pagePrefetcher';
 
 const OPERATIONS_PER_SLICE = 50;
 
@@ -26,9 +27,11 @@ export const createTimelineLoader = (
     let sequenceNumber = 0;
 
     const loadTimeline: TimelineLoader['loadTimeline'] = async (yieldIfDue) => {
+        const pages = createPagePrefetcher(getPage);
         let page: TimelinePage;
         do {
-            page = await getPage(sequenceNumber);
+            page = await pages.getPage(sequenceNumber);
+            if (page.nextCursor !== null) pages.prefetchPage(sequenceNumber + page.items.length);
             player ??= createTimelinePlayer(decodeLayers(page.initialLayers));
 
             for (let index = 0; index < page.items.length; index += OPERATIONS_PER_SLICE) {

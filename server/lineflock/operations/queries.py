@@ -133,15 +133,16 @@ def read_snapshot(drawing_id: UUID) -> PathSnapshot:
 
 def serialize_path(drawing_id: UUID, row: Row[*tuple[Any, ...]]) -> orjson.Fragment:
     """Build a `Path` by joining two JSON objects: the path's metadata and its stored payload."""
+    path_id, author_id, server_time, payload, _end_offset = row
     metadata = orjson.dumps(
         {
-            "id": row.id,
+            "id": path_id,
             "drawingId": drawing_id,
-            "authorId": row.author_id,
-            "updatedAt": format_timestamp(row.server_time),
+            "authorId": author_id,
+            "updatedAt": format_timestamp(server_time),
         }
     ).decode()
-    return orjson.Fragment(f"{metadata.removesuffix('}')},{row.payload.removeprefix('{')}")
+    return orjson.Fragment(f"{metadata.removesuffix('}')},{payload.removeprefix('{')}")
 
 
 def read_path_page(drawing_id: UUID, cursor: str | None) -> bytes:
