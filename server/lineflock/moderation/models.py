@@ -89,8 +89,3 @@ class Revert(Base):
     user_id: Mapped[UUID]
     sequence_number: Mapped[int] = mapped_column(BigInteger)
     end_sequence_number: Mapped[int] = mapped_column(BigInteger)
-
-    def covers_operation(self, user_id: UUID | None, sequence_number: int) -> bool:
-        if sequence_number <= self.sequence_number:
-            return user_id == self.user_id
-        return sequence_number <= self.end_sequence_number

@@ -16,14 +16,19 @@ from lineflock.operations.locked_log import lock_log
 from lineflock.operations.log_writer import Author, LogWriter, broadcast_operations
 from lineflock.operations.prepared import prepare_operation
 from lineflock.operations.rows import OperationRow
+from lineflock.operations.storage import advance_drawing
 from lineflock.participants.services import end_participation, load_participant
 
 
 class RevertWriter:
-    """Appends batches of edits as one change set of the owner, even past the path limit."""
+    """Appends batches of edits as one change set of the owner, even past the path limit.
+
+    The caller advances the drawing to `log` once, at the end: each version of the drawing's row
+    within a transaction slows the foreign key check of every later operation.
+    """
 
     def __init__(self, drawing: Drawing, owner: User) -> None:
-        self._drawing = drawing
+        self.log = lock_log(drawing.id, [])
         self._author = Author(str(owner.id), owner.username)
         self._header = {
             "drawingId": str(drawing.id),
@@ -37,14 +42,15 @@ class RevertWriter:
         operations = [
             prepare_operation({"id": str(uuid4()), **self._header, **edit}) for edit in edits
         ]
-        writer = LogWriter(lock_log(self._drawing.id, operations), has_path_limit=False)
+        self.log.paths = lock_log(self.log.drawing_id, operations).paths
+        writer = LogWriter(self.log, has_path_limit=False)
         rejected_edits = []
         for edit, operation in zip(edits, operations, strict=True):
             try:
                 writer.append_operation(self._author, operation)
             except ApiError:
                 rejected_edits.append(edit)
-        self.last_rows = writer.write_rows() or self.last_rows
+        self.last_rows = writer.write_rows(advances_drawing=False) or self.last_rows
         return rejected_edits
 
 
@@ -66,8 +72,8 @@ def revert_participant(owner: User, drawing_id: UUID, user_id: UUID) -> RevertRe
         rejected_edits += writer.append_edits(edits)
     # Deleting the participant's images may have made room for ones that the image limit rejected.
     rejected_edits = writer.append_edits(rejected_edits)
-    db.session.refresh(drawing, ["sequence_number"])
-    revert.end_sequence_number = drawing.sequence_number
+    advance_drawing(writer.log)
+    revert.end_sequence_number = writer.log.sequence_number
 
     # Clients fetch the gap before the last batch in pages.
     if writer.last_rows:
@@ -75,5 +81,5 @@ def revert_participant(owner: User, drawing_id: UUID, user_id: UUID) -> RevertRe
     return RevertResult(
         operation_count=revert.end_sequence_number - revert.sequence_number,
         skipped_count=len(rejected_edits),
-        sequence_number=drawing.sequence_number,
+        sequence_number=revert.end_sequence_number,
     )

@@ -77,11 +77,12 @@ class LogWriter:
             result = self._results[operation.id] = self._log_operation(author, operation)
         return result
 
-    def write_rows(self) -> list[OperationRow]:
+    def write_rows(self, *, advances_drawing: bool = True) -> list[OperationRow]:
         """Write the appended operations, and return them for a broadcast after the commit."""
         rows = self._rows
         if rows:
-            save_rows(self._log, rows, list(self._changed_paths.values()))
+            path_rows = list(self._changed_paths.values())
+            save_rows(self._log, rows, path_rows, advances_drawing=advances_drawing)
             self._rows, self._changed_paths = [], {}
         return rows
 

@@ -1,6 +1,6 @@
 """Writes any number of operations and paths, and advances their drawing, in one round trip."""
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Boolean, bindparam, select, update
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from lineflock.database import db
@@ -51,7 +51,7 @@ def build_save_statement() -> Insert:
     insert_operations = build_insert(Operation, OPERATION_PARAMETERS)
     update_drawing = (
         update(Drawing)
-        .where(Drawing.id == DRAWING_ID)
+        .where(Drawing.id == DRAWING_ID, bindparam("advances_drawing", type_=Boolean))
         .values(
             sequence_number=bindparam("new_sequence_number"),
             last_server_time=bindparam("new_server_time"),
@@ -66,9 +66,17 @@ def build_save_statement() -> Insert:
 SAVE_STATEMENT = build_save_statement()
 
 
-def save_rows(log: LockedLog, operation_rows: list[OperationRow], path_rows: list[PathRow]) -> None:
+def save_rows(
+    log: LockedLog,
+    operation_rows: list[OperationRow],
+    path_rows: list[PathRow],
+    *,
+    advances_drawing: bool,
+) -> None:
+    """With `advances_drawing`, also write the counters of `log` to the drawing's row."""
     parameters = {
         DRAWING_ID.key: log.drawing_id,
+        "advances_drawing": advances_drawing,
         "new_sequence_number": log.sequence_number,
         "new_server_time": log.last_server_time,
         "new_path_count": log.path_count,
@@ -77,3 +85,7 @@ def save_rows(log: LockedLog, operation_rows: list[OperationRow], path_rows: lis
         **PATH_PARAMETERS.encode_rows(path_rows),
     }
     db.session.connection().execute(SAVE_STATEMENT, parameters)
+
+
+def advance_drawing(log: LockedLog) -> None:
+    save_rows(log, [], [], advances_drawing=True)
