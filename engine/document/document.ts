@@ -1,5 +1,5 @@
-import { applyLayerEdit } from '@/engine/document/layers';
-import { createSpatialIndex } from '@/engine/document/spatialIndex';
+import { applyLayerEdit, getLayerIds } from '@/engine/document/layers';
+import { createSpatialIndex, type SpatialIndex } from '@/engine/document/spatialIndex';
 import { compareStackOrder } from '@/engine/document/stacking';
 import type {
     DocumentChange,
@@ -26,9 +26,11 @@ export const reduceEdits = (layers: readonly Layer[], edits: readonly Edit[]): E
 };
 
 /** `initialLayers` are ordered by ascending index. */
-export const createDocument = (initialLayers: readonly Layer[]): MutableDocument => {
+export const createDocument = (
+    initialLayers: readonly Layer[],
+    spatialIndex: SpatialIndex = createSpatialIndex(),
+): MutableDocument => {
     const paths = new Map<string, PathRecord>();
-    const spatialIndex = createSpatialIndex();
     const zRanges = new Map<string, { min: number; max: number }>();
     const listeners = new Set<(change: DocumentChange) => void>();
     let layers = initialLayers;
@@ -73,7 +75,7 @@ export const createDocument = (initialLayers: readonly Layer[]): MutableDocument
         getLayerBounds: spatialIndex.getLayerBounds,
         searchPaths: spatialIndex.searchPaths,
         hasVisiblePath: (bounds) =>
-            layers.some((layer) => layer.visible && spatialIndex.hasPath(layer.id, bounds)),
+            spatialIndex.hasPath(getLayerIds(layers.filter((layer) => layer.visible)), bounds),
         sortPaths: (unsortedPaths) => {
             const layerIndexes = Object.fromEntries(layers.map(({ id, index }) => [id, index]));
             return unsortedPaths.sort((first, second) =>

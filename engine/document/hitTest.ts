@@ -1,5 +1,3 @@
-import pointInPolygon from 'point-in-polygon-hao';
-
 import { TOUCH_RADIUS } from '@/engine/constants';
 import { getLayerIds } from '@/engine/document/layers';
 import { getPathSpline } from '@/engine/document/paths';
@@ -11,6 +9,7 @@ import {
     getPointsBounds,
     intersectsBounds,
 } from '@/engine/geometry/bounds';
+import { createPolygonTest, getPolygonEdges, isLineThroughBounds } from '@/engine/geometry/polygon';
 import { resamplePolyline } from '@/engine/geometry/polyline';
 import { getSplineDistance, isPointInFill } from '@/engine/geometry/proximity';
 import { flattenSpline } from '@/engine/geometry/spline';
@@ -81,12 +80,12 @@ export const findPathsInLasso = (
     lasso: readonly Point[],
     isIncluded: LayerFilter,
 ): PathRecord[] => {
-    const ring = [...lasso, lasso[0]];
-    const polygon = [ring.map(({ x, y }) => [x, y])];
-    const isInside = ({ x, y }: Point): boolean => pointInPolygon([x, y], polygon) !== false;
+    const isInside = createPolygonTest(lasso);
     const pathsNearOutline = new Set(
-        lasso.flatMap((point, index) =>
-            document.searchPaths(getPointsBounds([point, ring[index + 1]])),
+        getPolygonEdges(lasso).flatMap((edge) =>
+            document
+                .searchPaths(getPointsBounds([edge.start, edge.end]))
+                .filter((path) => isLineThroughBounds(edge, path.bounds)),
         ),
     );
 

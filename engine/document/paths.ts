@@ -1,6 +1,6 @@
 import { CANVAS_SIZE } from '@/engine/constants';
 import type { PathRecord } from '@/engine/document/types';
-import { EMPTY_BOUNDS, getPolylineBounds, uniteBounds } from '@/engine/geometry/bounds';
+import { getPolylineBounds, uniteBoundsList } from '@/engine/geometry/bounds';
 import { clampNumber } from '@/engine/geometry/numbers';
 import { formatSplineData } from '@/engine/geometry/pathData';
 import { decodeSpline, getSplineBounds, SEGMENT_STRIDE } from '@/engine/geometry/spline';
@@ -79,4 +79,4 @@ export const updatePathRecord = (
 };
 
 export const getPathsBounds = (paths: readonly PathRecord[]): Bounds =>
-    paths.reduce((bounds, path) => uniteBounds(bounds, path.bounds), EMPTY_BOUNDS);
+    uniteBoundsList(paths.map((path) => path.bounds));

@@ -32,7 +32,7 @@ class PathTree extends RBush<PathRecord> {
 export type SpatialIndex = {
     applyChanges(changes: readonly PathChange[]): void;
     searchPaths(bounds: Bounds): PathRecord[];
-    hasPath(layerId: string, bounds: Bounds): boolean;
+    hasPath(layerIds: readonly string[], bounds: Bounds): boolean;
     getLayerPaths(layerId: string): PathRecord[];
     getLayerBounds(layerId: string): Bounds;
 };
@@ -93,7 +93,7 @@ export const createSpatialIndex = (): SpatialIndex => {
             });
             return paths;
         },
-        hasPath: (layerId, bounds) => trees.get(layerId)?.collides(bounds) ?? false,
+        hasPath: (layerIds, bounds) => layerIds.some((id) => trees.get(id)?.collides(bounds)),
         getLayerPaths: (layerId) => trees.get(layerId)?.all() ?? [],
         getLayerBounds: (layerId) => {
             const { minX, minY, maxX, maxY }: Bounds = trees.get(layerId)?.toJSON() ?? EMPTY_BOUNDS;

@@ -7,6 +7,7 @@ import {
     EMPTY_BOUNDS,
     transformBounds,
     uniteBounds,
+    uniteBoundsList,
 } from '@/engine/geometry/bounds';
 import {
     getDeterminant,
@@ -42,7 +43,7 @@ export const measurePaths = (
     measurePath: (path: PathRecord) => Bounds,
 ): Bounds => {
     const estimates = paths.map((path) => transformBounds(transform, path.bounds));
-    const outer = estimates.reduce(uniteBounds, EMPTY_BOUNDS);
+    const outer = uniteBoundsList(estimates);
     const isOutermost = ({ minX, minY, maxX, maxY }: Bounds): boolean =>
         minX === outer.minX || minY === outer.minY || maxX === outer.maxX || maxY === outer.maxY;
 

@@ -6,7 +6,7 @@ import { createEditorContext, type EditorContext } from '@/engine/editor/context
 import { createImagePath } from '@/engine/editor/images';
 import { createLayerCommands } from '@/engine/editor/layerCommands';
 import { commitNewPaths } from '@/engine/editor/newPath';
-import { getSelectedPaths, selectPaths } from '@/engine/editor/selection';
+import { findRemainingPaths, selectPaths } from '@/engine/editor/selection';
 import { createSelectionCommands } from '@/engine/editor/selectionCommands';
 import { getDefaultLayerId, mergeStyle } from '@/engine/editor/state';
 import { createToolRunner } from '@/engine/editor/toolRunner';
@@ -27,7 +27,7 @@ const handleDocumentChange = (context: EditorContext, change: DocumentChange): v
         change.layers ||
         change.paths.some(({ before }) => before && selection.pathIds.has(before.id))
     ) {
-        selectPaths(context, getSelectedPaths(context), selectedAnchor?.index);
+        selectPaths(context, findRemainingPaths(context), selectedAnchor?.index);
     }
 };
 

@@ -9,8 +9,11 @@ import { isAnchorSmooth } from '@/engine/geometry/anchors';
 import { unpackAnchors } from '@/engine/geometry/packing';
 import type { Point } from '@/engine/geometry/types';
 
-/** Returns the current records of the selected paths that still exist on an editable layer. */
-export const getSelectedPaths = ({ document, state }: EditorContext): PathRecord[] => {
+export const getSelectedPaths = ({ state }: EditorContext): PathRecord[] =>
+    state.getState().selection?.paths.slice() ?? [];
+
+/** Returns the document's records of the selected paths that still exist on an editable layer. */
+export const findRemainingPaths = ({ document, state }: EditorContext): PathRecord[] => {
     const layerIds = getLayerIds(document.getLayers().filter(isLayerEditable));
     const paths: PathRecord[] = [];
     state.getState().selection?.pathIds.forEach((pathId) => {
@@ -24,6 +27,7 @@ const describeSelection = (paths: readonly PathRecord[]): Selection => {
     const styledPaths = paths.filter((path) => path.kind !== 'image');
     const { layerId } = paths[0];
     return {
+        paths,
         pathIds: new Set(paths.map((path) => path.id)),
         imageCount: paths.length - styledPaths.length,
         style: mergeStyle(styledPaths[0] ?? paths[0], {}),

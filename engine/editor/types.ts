@@ -43,6 +43,8 @@ export type RefusalReason =
     | 'no_color';
 
 export type Selection = Readonly<{
+    /** The current records. A change to one of them, or to a layer, replaces the selection. */
+    paths: readonly PathRecord[];
     pathIds: ReadonlySet<string>;
     imageCount: number;
     /** The style of one selected path: a stroke or shape if there is one. */

@@ -47,6 +47,19 @@ export const uniteBounds = (first: Bounds, second: Bounds): Bounds => ({
     maxY: Math.max(first.maxY, second.maxY),
 });
 
+/** Equals a reduction with `uniteBounds`, without its object for each item. */
+export const uniteBoundsList = (boundsList: readonly Bounds[]): Bounds => {
+    let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
+    for (let index = 0; index < boundsList.length; index++) {
+        const bounds = boundsList[index];
+        if (bounds.minX < minX) minX = bounds.minX;
+        if (bounds.minY < minY) minY = bounds.minY;
+        if (bounds.maxX > maxX) maxX = bounds.maxX;
+        if (bounds.maxY > maxY) maxY = bounds.maxY;
+    }
+    return { minX, minY, maxX, maxY };
+};
+
 export const intersectsBounds = (first: Bounds, second: Bounds): boolean =>
     first.minX <= second.maxX &&
     first.maxX >= second.minX &&

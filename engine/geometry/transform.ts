@@ -1,4 +1,4 @@
-import { compose, inverse, rotate, scale, type Matrix } from 'transformation-matrix';
+import { inverse, rotate, scale, type Matrix } from 'transformation-matrix';
 
 import { roundNumber } from '@/engine/geometry/numbers';
 import type { Point, Transform } from '@/engine/geometry/types';
@@ -17,8 +17,14 @@ const toMatrix = (transform: Transform): Matrix => ({
 const fromMatrix = ({ a, b, c, d, e, f }: Matrix): Transform => [a, b, c, d, e, f];
 
 /** Returns the transform that applies `inner` first and `outer` second. */
-export const multiplyTransforms = (outer: Transform, inner: Transform): Transform =>
-    fromMatrix(compose(toMatrix(outer), toMatrix(inner)));
+export const multiplyTransforms = (outer: Transform, inner: Transform): Transform => [
+    outer[0] * inner[0] + outer[2] * inner[1],
+    outer[1] * inner[0] + outer[3] * inner[1],
+    outer[0] * inner[2] + outer[2] * inner[3],
+    outer[1] * inner[2] + outer[3] * inner[3],
+    outer[0] * inner[4] + outer[2] * inner[5] + outer[4],
+    outer[1] * inner[4] + outer[3] * inner[5] + outer[5],
+];
 
 export const invertTransform = (transform: Transform): Transform =>
     fromMatrix(inverse(toMatrix(transform)));

@@ -1,6 +1,6 @@
 import { CANVAS_BOUNDS } from '@/engine/constants';
 import type { DocumentChange, PathRecord, ReadonlyDocument } from '@/engine/document/types';
-import { EMPTY_BOUNDS, intersectsBounds, uniteBounds } from '@/engine/geometry/bounds';
+import { intersectsBounds, uniteBoundsList } from '@/engine/geometry/bounds';
 import type { Bounds } from '@/engine/geometry/types';
 import type { Tile } from '@/engine/rendering/generation';
 import type { PathOverrides } from '@/engine/rendering/tilePlanner';
@@ -50,13 +50,10 @@ export const invalidateTiles = (
     boundsList: readonly Bounds[],
     version: number,
 ): void => {
-    const tiledArea = tiles.reduce(
-        (area, tile) => uniteBounds(area, tile.canvasBounds),
-        EMPTY_BOUNDS,
-    );
+    const tiledArea = uniteBoundsList(tiles.map((tile) => tile.canvasBounds));
     const nearBounds = boundsList.filter((bounds) => intersectsBounds(bounds, tiledArea));
     const areas =
-        nearBounds.length > MAX_SEPARATE_BOUNDS ? [nearBounds.reduce(uniteBounds)] : nearBounds;
+        nearBounds.length > MAX_SEPARATE_BOUNDS ? [uniteBoundsList(nearBounds)] : nearBounds;
     tiles.forEach((tile) => {
         if (!areas.some((area) => intersectsBounds(area, tile.canvasBounds))) return;
         tile.oldestEditVersion = Math.min(tile.oldestEditVersion, version);

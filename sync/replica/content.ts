@@ -1,3 +1,4 @@
+import { createBufferedIndex } from '@/engine/document/bufferedIndex';
 import { createDocument } from '@/engine/document/document';
 import type { PathRecord, ReadonlyDocument } from '@/engine/document/types';
 import type { Bounds, Point } from '@/engine/geometry/types';
@@ -10,6 +11,7 @@ import {
     getVisibleLayers,
     getVisibleRecords,
 } from '@/sync/replica/visibleState';
+import { createTimer } from '@/sync/scheduling/timer';
 import { createTimeSlicer } from '@/sync/scheduling/timeSlicer';
 import type { SavedView } from '@/sync/session/types';
 import { createLoadedSnapshot } from '@/sync/storage/loadedSnapshot';
@@ -27,6 +29,7 @@ import { isJsonEqual } from '@/sync/values';
 /** Half the diagonal of a large phone's screen, in screen points. */
 const FIRST_VIEWPORT_RADIUS = 520;
 const LOG_TARGETS_PER_STEP = 500;
+const INDEX_CHANGES_PER_STEP = 500;
 
 /** `partial`: the area around the saved view is loaded, and the document can be edited. */
 export type ContentPhase = 'loading' | 'partial' | 'complete' | 'unreadable' | 'closed';
@@ -55,7 +58,8 @@ export const openContent = (
     view: SavedView | null,
     onProgress: () => void,
 ): DrawingContent => {
-    const document = createDocument(getVisibleLayers(state, stored.getMetadata()));
+    const spatialIndex = createBufferedIndex();
+    const document = createDocument(getVisibleLayers(state, stored.getMetadata()), spatialIndex);
     const snapshot = createLoadedSnapshot();
     const compactor = createCompactor(ports, stored, state, snapshot);
     const thumbnailWriter = createThumbnailWriter(ports, stored, document);
@@ -64,12 +68,21 @@ export const openContent = (
     let progress = 0;
     let isClosing = false;
 
+    /** Indexes a small change at once, and a large one over several tasks. */
+    const updateIndex = (): void => {
+        spatialIndex.flushChanges(INDEX_CHANGES_PER_STEP);
+        if (spatialIndex.hasBufferedChanges()) indexTimer.start(0);
+    };
+
+    const indexTimer = createTimer(ports.clock, updateIndex);
+
     const writeTargets = (targets: ReadonlySet<EditTarget>): void => {
         const metadata = stored.getMetadata();
         const layers = targets.has(null) ? getVisibleLayers(state, metadata) : undefined;
         const hasNewLayers = layers && !isJsonEqual(layers, document.getLayers());
         const records = getVisibleRecords(state, metadata, snapshot, targets);
         document.writeRecords(records, hasNewLayers ? layers : undefined);
+        updateIndex();
     };
 
     const loadLogTargets = async (): Promise<void> => {
@@ -82,6 +95,7 @@ export const openContent = (
 
     const showChunk = async (chunk: Chunk, nextProgress: number): Promise<void> => {
         document.loadPaths(getVisibleChunkPaths(state, stored.getMetadata(), chunk));
+        spatialIndex.flushChanges();
         progress = nextProgress;
         onProgress();
         await slicer.yieldIfDue();
