@@ -91,7 +91,9 @@ const broadcastLargeOperations = async () => {
     const operation = { ...envelope, payload: { ...payload, anchors: Array(2_000).fill(anchor) } };
     const operationCount = LOAD_BYTES / JSON.stringify(operation).length;
     for (let index = 0; index < operationCount; index++) {
-        await ada.realtime.request('op', [{ ...operation, id: randomUUID() } as ClientOperation]);
+        await ada.realtime.sendRequest('op', [
+            { ...operation, id: randomUUID() } as ClientOperation,
+        ]);
     }
 };
 

@@ -80,7 +80,7 @@ describe('a client of another process', () => {
         const broadcast = waitForEvent(ben, 'chat:message');
         const message = { id: randomUUID(), drawingId: ada.session.drawingId, text: 'Hej, 世界' };
 
-        await ada.realtime.request('chat:send', message);
+        await ada.realtime.sendRequest('chat:send', message);
 
         expect(await broadcast).toMatchObject(message);
     });
@@ -122,7 +122,7 @@ describe('a rate limit counts the requests to all processes', () => {
     test('for chat messages', async () => {
         const [first, second] = await connectOneUserTwice();
         const sendMessage = ({ realtime, session: { drawingId } }: RoomClient) =>
-            realtime.request('chat:send', { id: randomUUID(), drawingId, text: 'Hello' });
+            realtime.sendRequest('chat:send', { id: randomUUID(), drawingId, text: 'Hello' });
 
         await Promise.all(Array.from({ length: 10 }, () => sendMessage(first)));
 

@@ -117,20 +117,20 @@ describe('socket', () => {
     it('reconnects when the network returns', async () => {
         const { server, realtime } = await startApp({ member });
         server.setOnline(false);
-        jest.mocked(realtime.reconnect).mockClear();
+        jest.mocked(realtime.reconnectSocket).mockClear();
 
         server.setOnline(true);
 
-        expect(realtime.reconnect).toHaveBeenCalledTimes(1);
+        expect(realtime.reconnectSocket).toHaveBeenCalledTimes(1);
     });
 
     it('reconnects when the app returns to the foreground', async () => {
         const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
         const { realtime } = await startApp({ member });
-        jest.mocked(realtime.reconnect).mockClear();
+        jest.mocked(realtime.reconnectSocket).mockClear();
 
         addEventListener.mock.calls.forEach(([, listener]) => listener('active' as never));
 
-        expect(realtime.reconnect).toHaveBeenCalledTimes(1);
+        expect(realtime.reconnectSocket).toHaveBeenCalledTimes(1);
     });
 });

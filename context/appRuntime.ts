@@ -78,7 +78,7 @@ const subscribeToAccountChanges = ({
 
 const subscribeToDeviceChanges = ({ services, realtime, palettes }: AppRuntime): void => {
     const resumeSync = (): void => {
-        realtime.reconnect();
+        realtime.reconnectSocket();
         palettes.refreshPalettes().catch(ignoreError);
     };
 

@@ -21,7 +21,7 @@ it('opens a sheet once when its button is pressed twice', () => {
 it('resolves openSheet when the user swipes the sheet away', async () => {
     const { entry, dismissal } = openMenu();
 
-    entry.remove();
+    entry.removeSheet();
 
     await expect(dismissal).resolves.toBeUndefined();
 });
@@ -30,7 +30,7 @@ it('closes the sheets above a closed sheet', async () => {
     const { stack, entry } = openMenu();
     void stack.openSheet(ConfirmSheet, {});
 
-    await entry.close();
+    await entry.closeSheet();
 
     expect(stack.entries.getState()).toEqual([]);
 });
@@ -39,17 +39,17 @@ it('keeps the sheets below a closed sheet', async () => {
     const { stack, entry } = openMenu();
     void stack.openSheet(ConfirmSheet, {});
 
-    await stack.entries.getState()[1].close();
+    await stack.entries.getState()[1].closeSheet();
 
     expect(stack.entries.getState()).toEqual([entry]);
 });
 
 it('leaves a newer sheet open when a removed sheet is closed again', async () => {
     const { stack, entry } = openMenu();
-    entry.remove();
+    entry.removeSheet();
     void stack.openSheet(ConfirmSheet, {});
 
-    await entry.close();
+    await entry.closeSheet();
 
     expect(stack.entries.getState()).toHaveLength(1);
 });

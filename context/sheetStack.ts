@@ -14,9 +14,9 @@ export type SheetEntry = {
     /** Set by `SheetFrame` while the native sheet is mounted. */
     handleRef: RefObject<{ dismiss: () => Promise<void> } | null>;
     /** Dismisses this sheet and those above it. Resolves when they have left the screen. */
-    close: () => Promise<void>;
+    closeSheet: () => Promise<void>;
     /** Removes the entry from the stack after its native sheet is dismissed. */
-    remove: () => void;
+    removeSheet: () => void;
 };
 
 export type SheetStack = {
@@ -44,17 +44,17 @@ export const createSheetStack = (): SheetStack => {
             id: nextId++,
             element,
             handleRef: createRef(),
-            remove: () => {
+            removeSheet: () => {
                 entries.setState(entries.getState().filter((other) => other !== entry));
                 onRemoved();
             },
-            close: async () => {
+            closeSheet: async () => {
                 const closingEntries = entries.getState().filter(({ id }) => id >= entry.id);
                 if (!closingEntries.includes(entry)) return;
 
                 dismissal ??= entry.handleRef.current?.dismiss();
                 await dismissal;
-                closingEntries.forEach(({ remove }) => remove());
+                closingEntries.forEach(({ removeSheet }) => removeSheet());
             },
         };
         entries.setState([...entries.getState(), entry]);
@@ -70,7 +70,7 @@ export const createSheetStack = (): SheetStack => {
         },
 
         closeAllSheets: async () => {
-            await entries.getState().at(0)?.close();
+            await entries.getState().at(0)?.closeSheet();
         },
     };
 };

@@ -30,7 +30,7 @@ const postMessages = async (drawing: Schemas['Drawing'], messageCount: number) =
         await expect.poll(() => connection.status.getState().isConnected).toBe(true);
         for (let number = 1; number <= MESSAGES_PER_AUTHOR; number++) {
             const text = `Message ${postedCount + number}`;
-            await connection.request('chat:send', {
+            await connection.sendRequest('chat:send', {
                 id: randomUUID(),
                 drawingId: drawing.id,
                 text,

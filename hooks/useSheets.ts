@@ -18,7 +18,7 @@ export const useSheets = (): Sheets => {
             openSheet: stack.openSheet,
             closeAllSheets: stack.closeAllSheets,
             closeSheet: async () => {
-                await (enclosingEntry ?? stack.entries.getState().at(-1))?.close();
+                await (enclosingEntry ?? stack.entries.getState().at(-1))?.closeSheet();
             },
         }),
         [stack, enclosingEntry],

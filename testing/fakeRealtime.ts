@@ -17,13 +17,13 @@ export const createFakeRealtime = () => {
     const connection: RealtimeConnection = {
         status,
         setToken: jest.fn(),
-        reconnect: jest.fn(),
+        reconnectSocket: jest.fn(),
         sendPresence: jest.fn(),
         subscribe: (name, listener) => {
             events.on(name, listener);
             return () => void events.off(name, listener);
         },
-        request: async (name, payload) => {
+        sendRequest: async (name, payload) => {
             const handler = handlers.get(name);
             if (!handler || !status.getState().isConnected) {
                 throw new NetworkError(`No acknowledgement for ${name}`);

@@ -80,10 +80,10 @@ export const createRealtimeConnection = ({
             socket = token === null ? null : openSocket(token);
             status.setState({ isConnected: false, failureCount: 0 });
         },
-        reconnect: () => {
+        reconnectSocket: () => {
             if (!socket?.connected) restartSocket();
         },
-        request: async (name, payload) => {
+        sendRequest: async (name, payload) => {
             const requestSocket = socket;
             if (!requestSocket?.connected) throw new NetworkError(`${name} needs a connection`);
 

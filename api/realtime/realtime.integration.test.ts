@@ -70,7 +70,7 @@ describe('a server that is killed with SIGKILL', () => {
         ada.disconnect();
         const pathIds = Array.from({ length: PATH_COUNT }, () => addPath(adaSession).id);
 
-        const requestSpy = jest.spyOn(ada.realtime, 'request');
+        const requestSpy = jest.spyOn(ada.realtime, 'sendRequest');
 
         ada.connect();
         // The delays spread the kills over the moments before, during and after a transaction.
@@ -84,7 +84,7 @@ describe('a server that is killed with SIGKILL', () => {
             await server.killProcess('SIGKILL');
             await server.restartProcess();
             expect(adaSession.status.getState().pendingCount).toBeGreaterThan(0);
-            clients.forEach(({ realtime }) => realtime.reconnect());
+            clients.forEach(({ realtime }) => realtime.reconnectSocket());
         }
         await waitUntilSynced(adaSession);
         await waitForPathCount(benSession, PATH_COUNT);
@@ -240,7 +240,7 @@ describe('a socket request', () => {
         const { drawingId, ada } = await startSharedDrawing();
         const position = { sequenceNumber: 5, serverTime: new Date().toISOString() };
 
-        const request = ada.realtime.request('drawing:head', { drawingId, ...position });
+        const request = ada.realtime.sendRequest('drawing:head', { drawingId, ...position });
 
         await expect(request).rejects.toThrow(ServerError);
         await expect(request).rejects.toMatchObject({ code: 'log_diverged' });
@@ -250,7 +250,7 @@ describe('a socket request', () => {
         const ada = await addClient();
         ada.disconnect();
 
-        const request = ada.realtime.request('drawing:head', { drawingId: randomUUID() });
+        const request = ada.realtime.sendRequest('drawing:head', { drawingId: randomUUID() });
 
         await expect(request).rejects.toThrow(NetworkError);
     });

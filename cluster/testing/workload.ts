@@ -20,8 +20,8 @@ const CONTENDED_PATH_COUNT = 5;
 /** Returns a list that grows by each result that the server sends to an `op` call of `client`. */
 const recordAcknowledgements = ({ realtime }: RoomClient) => {
     const results: OperationResult[] = [];
-    const sendRequest = realtime.request;
-    realtime.request = async (name, payload) => {
+    const sendRequest = realtime.sendRequest;
+    realtime.sendRequest = async (name, payload) => {
         const response = await sendRequest(name, payload);
         if (name === 'op') results.push(...(response as OperationResult[]));
         return response;

@@ -53,7 +53,7 @@ const SheetFrame = ({
     children,
 }: SheetFrameProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { handleRef, close, remove } = useRequiredContext(SheetEntryContext);
+    const { handleRef, closeSheet, removeSheet } = useRequiredContext(SheetEntryContext);
     const sheetRef = useRef<TrueSheet>(null);
     const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
     const bodyStyle = heightFraction === undefined ? styles.fittedBody : styles.filledBody;
@@ -85,7 +85,7 @@ const SheetFrame = ({
                 icon={X}
                 color={colors.secondaryText}
                 label={formatMessage('common.close')}
-                onPress={onDismissAttempt ?? (() => void close())}
+                onPress={onDismissAttempt ?? (() => void closeSheet())}
             />
         </View>
     );
@@ -111,7 +111,7 @@ const SheetFrame = ({
             footerOptions={{ position: 'absolute' }}
             onDismissAttempt={onDismissAttempt}
             onDidPresent={onPresent}
-            onDidDismiss={remove}
+            onDidDismiss={removeSheet}
             style={bodyStyle}
         >
             {/* On Android a sheet is outside the app's gesture root. */}

@@ -91,7 +91,7 @@ describe('a read-only editor', () => {
         dragPointer(GESTURE);
         editor.setReadOnly(true);
 
-        editor.undo();
+        editor.undoEdit();
 
         expect([getPaths().length, editor.state.getState().canUndo]).toEqual([1, true]);
     });

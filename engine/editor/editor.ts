@@ -96,8 +96,8 @@ export const createEditor = (options: EditorOptions): Editor => {
             }
             return true;
         },
-        undo: () => context.revertEntry('undo'),
-        redo: () => context.revertEntry('redo'),
+        undoEdit: () => context.revertEntry('undo'),
+        redoEdit: () => context.revertEntry('redo'),
         handleRejection: context.handleRejection,
         dispose: options.document.subscribe((change) => handleDocumentChange(context, change)),
     };

@@ -152,17 +152,17 @@ test('each undo restores the document as it was before an edit', async () => {
     await assertForRandomEdits((testEditor, snapshots) =>
         snapshots.reverse().forEach((snapshot) => {
             expect(getSnapshot(testEditor)).toEqual(snapshot);
-            testEditor.editor.undo();
+            testEditor.editor.undoEdit();
         }),
     );
 });
 
 test('each redo restores the document as it was after an edit', async () => {
     await assertForRandomEdits((testEditor, snapshots) => {
-        snapshots.forEach(() => testEditor.editor.undo());
+        snapshots.forEach(() => testEditor.editor.undoEdit());
         snapshots.forEach((snapshot) => {
             expect(getSnapshot(testEditor)).toEqual(snapshot);
-            testEditor.editor.redo();
+            testEditor.editor.redoEdit();
         });
     });
 });
@@ -182,7 +182,7 @@ test('every committed anchor is inside the canvas', async () => {
 
 test('adds precede deletes in every change set, those of undo included', async () => {
     await assertForRandomEdits(({ editor, changeSets }, snapshots) => {
-        snapshots.forEach(() => editor.undo());
+        snapshots.forEach(() => editor.undoEdit());
         changeSets.forEach(({ edits }) =>
             expect(edits.map((edit) => edit.type).join()).not.toMatch(/delete.*add/),
         );

@@ -162,8 +162,8 @@ export type Editor = SelectionCommands &
         setReadOnly(isReadOnly: boolean): void;
         /** Adds the image to the active layer and selects it. Returns false when refused. */
         addImage(image: ImagePlacement): boolean;
-        undo(): void;
-        redo(): void;
+        undoEdit(): void;
+        redoEdit(): void;
         /** Makes an undo or redo that the server rejected available again. */
         handleRejection(changeSetId: string): void;
         dispose(): void;

@@ -21,7 +21,7 @@ test('30 undos after 20 interleaved strokes each leave the strokes of the other 
         [first, second].forEach(({ dragBetween }) => dragBetween([index, 0], [index, 90]));
     }
 
-    for (let index = 0; index < 30; index++) first.editor.undo();
+    for (let index = 0; index < 30; index++) first.editor.undoEdit();
 
     expect(first.getPaths().map((path) => path.strokeColor)).toEqual(Array(20).fill('#0000FF'));
 });
@@ -34,7 +34,7 @@ test('one undo makes five split paths whole and leaves no fragment', () => {
     dragBetween([150, 0], [150, 300]);
     expect(getPaths()).toHaveLength(10);
 
-    editor.undo();
+    editor.undoEdit();
 
     expect(getPaths()).toEqual(paths);
 });
@@ -44,7 +44,7 @@ test('undoing a move keeps the colour that another participant set', () => {
     first.dragBetween([150, 100], [300, 300]);
     second.editor.styleSelection({ strokeColor: '#0000FF' });
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect(first.getPaths()).toEqual([{ ...PATH, strokeColor: '#0000FF' }]);
 });
@@ -54,7 +54,7 @@ test('undo skips a property that another participant has changed since', () => {
     first.editor.styleSelection({ strokeColor: '#FF0000', opacity: 0.5 });
     second.editor.styleSelection({ strokeColor: '#0000FF' });
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect(first.getPaths()).toMatchObject([{ strokeColor: '#0000FF', opacity: 1 }]);
 });
@@ -64,7 +64,7 @@ test('undoing a move does not restore a path that another participant deleted', 
     first.dragBetween([150, 100], [300, 300]);
     second.editor.deleteSelection();
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect(first.getPaths()).toEqual([]);
 });
@@ -74,7 +74,7 @@ test('undo skips old anchors that the move of another participant would put outs
     first.dragBetween([100, 100], [400, 100]);
     second.dragBetween([300, 100], [0, 100]);
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect([first.changeSets.length, first.refusals]).toEqual([1, []]);
 });
@@ -84,7 +84,7 @@ test('undo works on the equal record that comes back from the server', () => {
     dragBetween([150, 100], [300, 300]);
     document.loadPaths(JSON.parse(JSON.stringify(getPaths())));
 
-    editor.undo();
+    editor.undoEdit();
 
     expect(getPaths()).toEqual([PATH]);
 });
@@ -94,7 +94,7 @@ test('undoing a layer lock keeps the name that another participant set', () => {
     first.editor.setLayerLocked('layer-1', true);
     second.editor.renameLayer('layer-1', 'Sky');
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect(first.document.getLayers()[0]).toMatchObject({ name: 'Sky', locked: false });
 });
@@ -105,7 +105,7 @@ test('undo keeps a layer order that another participant has changed since', () =
     second.editor.moveLayer('layer-5', 0);
     const expectedIds = getLayerIds(first.document.getLayers());
 
-    first.editor.undo();
+    first.editor.undoEdit();
 
     expect(getLayerIds(first.document.getLayers())).toEqual(expectedIds);
 });
@@ -113,7 +113,7 @@ test('undo keeps a layer order that another participant has changed since', () =
 test('a new edit clears the redo steps', () => {
     const { editor, tapAt } = createTestEditor();
     tapAt(10, 10);
-    editor.undo();
+    editor.undoEdit();
     expect(editor.state.getState()).toMatchObject({ canUndo: false, canRedo: true });
 
     tapAt(20, 20);
@@ -128,7 +128,7 @@ test('undo passes over an edit that the server rejected', () => {
     document.applyEdits([{ type: 'delete', pathId: getPaths()[1].id }]);
     editor.handleRejection(changeSets[1].id);
 
-    editor.undo();
+    editor.undoEdit();
 
     expect(getPaths()).toEqual([]);
 });
@@ -136,11 +136,11 @@ test('undo passes over an edit that the server rejected', () => {
 test('an undo that the server rejected can be repeated', () => {
     const [{ editor, document, changeSets, getPaths }] = createParticipants();
     editor.deleteSelection();
-    editor.undo();
+    editor.undoEdit();
     document.applyEdits([{ type: 'delete', pathId: PATH.id }]);
     editor.handleRejection(changeSets[1].id);
 
-    editor.undo();
+    editor.undoEdit();
 
     expect(getPaths()).toEqual([PATH]);
 });

@@ -19,8 +19,8 @@ const startPreviews = (strokeCount: number, points: number[]) => {
             points,
         })),
     );
-    const { previews, start } = createPreviewRenderer({ ...renderer, strokes });
-    start();
+    const { previews, startRendering } = createPreviewRenderer({ ...renderer, strokes });
+    startRendering();
     runFrame();
     return { ...renderer, strokes, getPreviews: previews.getState };
 };

@@ -37,7 +37,7 @@ export type PreviewRenderer = {
     /** The sprite of a finished stroke stays until the tiles show its committed path. */
     previews: ReadonlyStore<readonly PreviewSprite[]>;
     /** Follows the strokes until the returned function is called. */
-    start(): () => void;
+    startRendering(): () => void;
 };
 
 export const createPreviewRenderer = (options: PreviewRendererOptions): PreviewRenderer => {
@@ -82,7 +82,7 @@ export const createPreviewRenderer = (options: PreviewRendererOptions): PreviewR
             }
         }
         if (pixelCount > 0 || hasRemoval) publishPreviews();
-        if (queue.size > 0) frameTask.request();
+        if (queue.size > 0) frameTask.requestRun();
     });
 
     const releaseSprite = (pathId: string): void => {
@@ -103,19 +103,19 @@ export const createPreviewRenderer = (options: PreviewRendererOptions): PreviewR
         strokes.getState().forEach((stroke) => {
             if (plannedLayouts.get(stroke) !== layout) queue.add(stroke.pathId);
         });
-        if (queue.size > 0) frameTask.request();
+        if (queue.size > 0) frameTask.requestRun();
     };
 
     return {
         previews,
-        start: () => {
+        startRendering: () => {
             const unsubscribeStrokes = strokes.subscribe(handleChange);
             const unsubscribeLayout = sceneRenderer.layout.subscribe(handleChange);
             handleChange();
             return () => {
                 unsubscribeStrokes();
                 unsubscribeLayout();
-                frameTask.cancel();
+                frameTask.cancelRun();
             };
         },
     };

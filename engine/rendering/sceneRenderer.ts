@@ -53,7 +53,7 @@ export type SceneRenderer = {
      */
     callWhenRendered(callback: () => void): void;
     /** Follows the document and the viewport until the returned function is called. */
-    start(): () => void;
+    startRendering(): () => void;
 };
 
 type TileJob = Readonly<{
@@ -155,7 +155,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
             (waiter) => isCovered && waiter.editVersion < oldestEditVersion,
         );
         waiters = waiters.slice(readyWaiters.length);
-        if (hasWork || oldestEditVersion <= editVersion) frameTask.request();
+        if (hasWork || oldestEditVersion <= editVersion) frameTask.requestRun();
 
         hasUnpublishedChange ||= !isCovered;
         if (!isCovered || waiters.length === 0 || readyWaiters.length > 0) publishScene();
@@ -165,7 +165,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
 
     const invalidateBounds = (boundsList: readonly Bounds[]): void => {
         invalidateTiles(generation.tiles, boundsList, ++editVersion);
-        frameTask.request();
+        frameTask.requestRun();
     };
 
     const startGeneration = (): void => {
@@ -174,7 +174,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
         generation = createGeneration(generationId, viewport.getState(), pixelRatio);
         job = null;
         hasUnpublishedChange = true;
-        frameTask.request();
+        frameTask.requestRun();
     };
 
     const handleViewportChange = (): void => {
@@ -188,7 +188,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
         if (!isLayoutSharp(generation.layout, viewport.getState())) {
             cancelRestTimer = scheduler.startTimer(startGeneration, REST_DELAY_MS);
         }
-        frameTask.request();
+        frameTask.requestRun();
     };
 
     return {
@@ -201,9 +201,9 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
         },
         callWhenRendered: (callback) => {
             waiters.push({ editVersion: Infinity, callback });
-            frameTask.request();
+            frameTask.requestRun();
         },
-        start: () => {
+        startRendering: () => {
             const unsubscribeDocument = document.subscribe((change) =>
                 invalidateBounds(getChangedBounds(change)),
             );
@@ -213,7 +213,7 @@ export const createSceneRenderer = (options: SceneRendererOptions): SceneRendere
                 unsubscribeDocument();
                 unsubscribeViewport();
                 cancelRestTimer?.();
-                frameTask.cancel();
+                frameTask.cancelRun();
             };
         },
     };

@@ -19,20 +19,20 @@ export function* visitInSteps<Item>(
 
 export type FrameTask = {
     /** Runs the callback in the next frame, once however often it is requested. */
-    request(): void;
-    cancel(): void;
+    requestRun(): void;
+    cancelRun(): void;
 };
 
 export const createFrameTask = (scheduler: FrameScheduler, callback: () => void): FrameTask => {
     let cancelFrame: (() => void) | null = null;
     return {
-        request: () => {
+        requestRun: () => {
             cancelFrame ??= scheduler.requestFrame(() => {
                 cancelFrame = null;
                 callback();
             });
         },
-        cancel: () => {
+        cancelRun: () => {
             cancelFrame?.();
             cancelFrame = null;
         },
@@ -59,8 +59,8 @@ export const runJob = <Result>(
     const task = createFrameTask(scheduler, () => {
         const step = advanceJob(job, scheduler, scheduler.getTime() + SLICE_DURATION_MS);
         if (step.done) onResult(step.value);
-        else task.request();
+        else task.requestRun();
     });
-    task.request();
-    return task.cancel;
+    task.requestRun();
+    return task.cancelRun;
 };

@@ -16,7 +16,7 @@ const startTool = (tool: ToolName) => {
         ],
     });
     const toolRenderer = createToolRenderer({ ...renderer, overlay: renderer.editor.overlay });
-    toolRenderer.start();
+    toolRenderer.startRendering();
     jest.runAllTimers();
     const getTileData = () =>
         renderer.getCurrentSurfaces().flatMap((tile) => tile.shapes.map((shape) => shape.data));

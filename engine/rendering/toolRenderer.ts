@@ -24,7 +24,7 @@ export type ToolRenderer = {
     /** The dragged strokes and shapes. Dragged images keep their own views. */
     dragSprite: ReadonlyStore<DragSprite | null>;
     /** Follows the overlay until the returned function is called. */
-    start(): () => void;
+    startRendering(): () => void;
 };
 
 /** Paths that replace hidden ones are drawn by the tiles, which keeps their paint order. */
@@ -84,7 +84,7 @@ export const createToolRenderer = (options: ToolRendererOptions): ToolRenderer =
     return {
         newPathSprite,
         dragSprite,
-        start: () => {
+        startRendering: () => {
             const unsubscribe = overlay.subscribe(handleOverlayChange);
             return () => {
                 unsubscribe();

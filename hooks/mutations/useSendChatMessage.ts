@@ -15,7 +15,7 @@ export const useSendChatMessage = (): UseMutationResult<
 
     return useMutation({
         mutationKey: SEND_CHAT_MESSAGE_KEY,
-        mutationFn: (request) => realtime.request('chat:send', request),
+        mutationFn: (request) => realtime.sendRequest('chat:send', request),
         onSuccess: (message) => void cacheChatMessage(queryClient, message),
     });
 };

@@ -37,12 +37,12 @@ class RateLimit:
         self._rate = rate
         self._limit = parse(rate)
 
-    def consume(self, key: object) -> None:
+    def consume_quota(self, key: object) -> None:
         """Count one use by `key`, or raise 429 when none is left."""
         if not get_rate_limiter().hit(self._limit, self._name, str(key)):
             raise self._create_error()
 
-    def check(self, key: object) -> None:
+    def check_quota(self, key: object) -> None:
         """Raise 429 when `key` has no use left, without counting one."""
         if not get_rate_limiter().test(self._limit, self._name, str(key)):
             raise self._create_error()

@@ -38,7 +38,7 @@ export const createBatchSender = (realtime: RealtimeConnection): BatchSender => 
         },
         sendBatch: async (batch) => {
             try {
-                const results = await realtime.request('op', batch);
+                const results = await realtime.sendRequest('op', batch);
                 maxLength = Math.min(maxLength * 2, MAX_BATCH_LENGTH);
                 return results;
             } catch (error) {

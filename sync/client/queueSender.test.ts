@@ -144,7 +144,7 @@ describe('the queue', () => {
         expect(adaSession.status.getState().hasRepeatedFailures).toBe(true);
 
         world.server.options.getRejection = () => null;
-        adaSession.retry();
+        adaSession.retryFailedWork();
         await world.clock.advanceTime(0);
 
         expect(adaSession.status.getState()).toMatchObject({

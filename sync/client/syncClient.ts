@@ -25,7 +25,7 @@ export type SyncClient = {
     hasCaughtUp(): boolean;
     getCatchUpProgress(): number | null;
     getFailureCount(): number;
-    stop(): void;
+    stopSync(): void;
 };
 
 export const createSyncClient = (
@@ -61,16 +61,16 @@ export const createSyncClient = (
         follower.bufferOperations(operations);
         if (!isPositionVerified) return;
         follower.confirmBuffered().then(() => {
-            if (follower.hasGap()) gapTimer.start(GAP_FETCH_DELAY_MS);
+            if (follower.hasGap()) gapTimer.startTimeout(GAP_FETCH_DELAY_MS);
         }, ignoreError);
     };
 
     const requestHead = async (name: 'drawing:join' | 'drawing:head'): Promise<number> => {
         const { sequenceNumber, serverTime } = stored.getMetadata().position;
         const payload = serverTime ? { drawingId, sequenceNumber, serverTime } : { drawingId };
-        const head = await awaitWhileActive(realtime.request(name, payload));
+        const head = await awaitWhileActive(realtime.sendRequest(name, payload));
         isPositionVerified = true;
-        headTimer.restart(HEAD_CHECK_INTERVAL_MS);
+        headTimer.restartTimeout(HEAD_CHECK_INTERVAL_MS);
         follower.recordHead(head.sequenceNumber);
         await follower.confirmBuffered();
         return head.sequenceNumber;
@@ -92,7 +92,7 @@ export const createSyncClient = (
         hasRequestedRoom = false;
         isInRoom = false;
         catchUpRange = null;
-        realtime.request('drawing:leave', { drawingId }).catch(ignoreError);
+        realtime.sendRequest('drawing:leave', { drawingId }).catch(ignoreError);
     };
 
     const startReceiveStep: StepStarter = () => {
@@ -153,11 +153,11 @@ export const createSyncClient = (
             return (getSequenceNumber() - catchUpRange.start) / operationCount;
         },
         getFailureCount: () => Math.max(...loops.map((loop) => loop.getFailureCount())),
-        stop: () => {
+        stopSync: () => {
             isStopped = true;
-            loops.forEach((loop) => loop.stop());
-            headTimer.cancel();
-            gapTimer.cancel();
+            loops.forEach((loop) => loop.stopSteps());
+            headTimer.cancelTimeout();
+            gapTimer.cancelTimeout();
             unsubscribe();
             leaveRoom();
             // The next connection may reach a server restored from a backup without them.

@@ -31,7 +31,7 @@ export type LocalDrawing = {
     isUnreadable(): boolean;
     /** Starts and stops parts after a change of the user or of the connection. */
     reconcileParts(): void;
-    retry(): void;
+    retryFailedWork(): void;
     dispose(): void;
 };
 
@@ -118,7 +118,7 @@ export const createLocalDrawing = (
 
     const reconcileClient = (): void => {
         if (!parts.replica || !canSync()) {
-            parts.client?.stop();
+            parts.client?.stopSync();
             parts.client = null;
             return;
         }
@@ -147,7 +147,7 @@ export const createLocalDrawing = (
         changes.emit();
     };
 
-    const retry = (): void => {
+    const retryFailedWork = (): void => {
         isUnreadable = head === null;
         if (stored.hasWriteError()) stored.flushWrites().catch(ignoreError);
         parts.client?.skipBackoff();
@@ -161,7 +161,7 @@ export const createLocalDrawing = (
         rejections,
         retainParts: () => {
             openCount += 1;
-            retry();
+            retryFailedWork();
             return () => {
                 openCount -= 1;
                 reconcileParts();
@@ -170,11 +170,11 @@ export const createLocalDrawing = (
         isOpen,
         isUnreadable: () => isUnreadable,
         reconcileParts,
-        retry,
+        retryFailedWork,
         dispose: () => {
             isDisposed = true;
             stored.stopWriting();
-            parts.client?.stop();
+            parts.client?.stopSync();
         },
     };
 };

@@ -139,7 +139,7 @@ export const createMover = (
             return await run;
         } catch (error) {
             if (isFinalError(error)) errorCodesByDrawingId.set(drawingId, error.code);
-            else resumeTimer.start(MOVE_RESUME_DELAY_MS);
+            else resumeTimer.startTimeout(MOVE_RESUME_DELAY_MS);
             throw error;
         } finally {
             runsByDrawingId.delete(drawingId);

@@ -73,7 +73,7 @@ export const createSummaries = (
     };
 
     const publishState = (): void => {
-        publishTimer.cancel();
+        publishTimer.cancelTimeout();
         const userId = context.getUserId();
         const drawings = catalog
             .getDrawingsOf(null)
@@ -89,10 +89,10 @@ export const createSummaries = (
     };
 
     const publishTimer = createTimer(context.ports.clock, publishState);
-    catalog.listChanges.subscribe(() => publishTimer.start(SUMMARY_PUBLISH_DELAY_MS));
+    catalog.listChanges.subscribe(() => publishTimer.startTimeout(SUMMARY_PUBLISH_DELAY_MS));
     catalog.drawingChanges.subscribe((drawing) => {
         changedDrawings.add(drawing);
-        publishTimer.start(SUMMARY_PUBLISH_DELAY_MS);
+        publishTimer.startTimeout(SUMMARY_PUBLISH_DELAY_MS);
     });
 
     return { state, publishState };

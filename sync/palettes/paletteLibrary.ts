@@ -46,7 +46,7 @@ export const createPaletteLibrary = ({ storage, api, clock }: PalettePorts): Pal
 
     const runSync = coalesceTask(async () => {
         const userId = currentUserId;
-        retryTimer.cancel();
+        retryTimer.cancelTimeout();
         if (userId === null) return;
 
         const isCurrentUser = (): boolean => userId === currentUserId;
@@ -57,7 +57,7 @@ export const createPaletteLibrary = ({ storage, api, clock }: PalettePorts): Pal
         } catch (error) {
             failureCount += 1;
             if (!(error instanceof ServerError && SESSION_ERROR_STATUSES.includes(error.status))) {
-                retryTimer.start(getBackoffMs(failureCount));
+                retryTimer.startTimeout(getBackoffMs(failureCount));
             }
             throw error;
         }

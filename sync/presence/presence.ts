@@ -57,7 +57,7 @@ export const createPresence = (
             unsubscribeFromStatus();
             unsubscribeFromDocument?.();
             sender.stopSending();
-            receiver.clear();
+            receiver.clearPresence();
         },
     };
 };

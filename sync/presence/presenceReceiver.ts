@@ -13,7 +13,7 @@ export type PresenceReceiver = Pick<Presence, 'users' | 'strokePreviews'> & {
     receiveEntries(entries: readonly PresenceEntry[]): void;
     removeCommittedPreviews(): void;
     removeHiddenUsers(): void;
-    clear(): void;
+    clearPresence(): void;
 };
 
 export type PresenceReceiverOptions = {
@@ -47,8 +47,8 @@ export const createPresenceReceiver = (
 
         const tracked = [...usersById.values(), ...previewsByPathId.values()];
         const expiryTimes = tracked.map(({ expiryTime }) => expiryTime);
-        expiryTimer.cancel();
-        if (tracked.length > 0) expiryTimer.start(Math.min(...expiryTimes) - time);
+        expiryTimer.cancelTimeout();
+        if (tracked.length > 0) expiryTimer.startTimeout(Math.min(...expiryTimes) - time);
 
         const nextUsers = Array.from(usersById.values(), ({ user }) => user);
         const nextPreviews = Array.from(previewsByPathId.values(), ({ preview }) => preview);
@@ -102,7 +102,7 @@ export const createPresenceReceiver = (
             if (previewsByPathId.size > 0) publishState();
         },
         removeHiddenUsers: publishState,
-        clear: () => {
+        clearPresence: () => {
             usersById.clear();
             previewsByPathId.clear();
             publishState();

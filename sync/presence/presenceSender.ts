@@ -60,8 +60,8 @@ export const createPresenceSender = (
         if (!isUpdateRequested || !cursor || throttleTimer.isRunning() || !isInRoom()) return;
         realtime.sendPresence({ drawingId, ...cursor, stroke: takeStrokeUpdate() });
         isUpdateRequested = stroke !== null && stroke.unsentPoints.length > 0;
-        throttleTimer.start(PRESENCE_THROTTLE_MS);
-        repeatTimer.restart(PRESENCE_REPEAT_MS);
+        throttleTimer.startTimeout(PRESENCE_THROTTLE_MS);
+        repeatTimer.restartTimeout(PRESENCE_REPEAT_MS);
     };
 
     const requestUpdate = (): void => {
@@ -93,13 +93,13 @@ export const createPresenceSender = (
             if (!stroke) return;
             stroke.hasEnded = true;
             // The caller may commit the stroke later in this task.
-            throttleTimer.start(0);
+            throttleTimer.startTimeout(0);
             requestUpdate();
         },
         stopSending: () => {
             cursor = null;
             stroke = null;
-            repeatTimer.cancel();
+            repeatTimer.cancelTimeout();
         },
     };
 };

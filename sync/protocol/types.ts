@@ -52,9 +52,9 @@ export type RealtimeConnection = {
     /** Closes the connection of a previous token before it returns. Null only disconnects. */
     setToken(token: string | null): void;
     /** Skips the backoff. */
-    reconnect(): void;
+    reconnectSocket(): void;
     /** Rejects with `ServerError` on a refusal, and with another error when there is no answer. */
-    request<Name extends keyof RealtimeRequests>(
+    sendRequest<Name extends keyof RealtimeRequests>(
         name: Name,
         payload: RealtimeRequests[Name]['payload'],
     ): Promise<RealtimeRequests[Name]['response']>;

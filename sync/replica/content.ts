@@ -71,7 +71,7 @@ export const openContent = (
     /** Indexes a small change at once, and a large one over several tasks. */
     const updateIndex = (): void => {
         spatialIndex.flushChanges(INDEX_CHANGES_PER_STEP);
-        if (spatialIndex.hasBufferedChanges()) indexTimer.start(0);
+        if (spatialIndex.hasBufferedChanges()) indexTimer.startTimeout(0);
     };
 
     const indexTimer = createTimer(ports.clock, updateIndex);

@@ -60,7 +60,7 @@ export const createThumbnailWriter = (
     };
 
     const writeThumbnail = coalesceTask(async () => {
-        idleTimer.cancel();
+        idleTimer.cancelTimeout();
         const { isThumbnailStale, thumbnailPath: previousPath } = stored.getMetadata();
         if (!isThumbnailStale) return;
 
@@ -72,8 +72,8 @@ export const createThumbnailWriter = (
     });
 
     return {
-        scheduleWrite: () => idleTimer.restart(THUMBNAIL_IDLE_DELAY_MS),
+        scheduleWrite: () => idleTimer.restartTimeout(THUMBNAIL_IDLE_DELAY_MS),
         writeThumbnail,
-        cancelWrite: idleTimer.cancel,
+        cancelWrite: idleTimer.cancelTimeout,
     };
 };

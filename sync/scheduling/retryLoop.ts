@@ -16,7 +16,7 @@ export type RetryLoop = {
     skipBackoff(): void;
     /** Returns the number of failed steps since the last successful one. */
     getFailureCount(): number;
-    stop(): void;
+    stopSteps(): void;
 };
 
 export const createRetryLoop = (
@@ -40,7 +40,7 @@ export const createRetryLoop = (
                 failureCount = 0;
             } catch {
                 failureCount += 1;
-                if (!isStopped) backoffTimer.start(getBackoffMs(failureCount));
+                if (!isStopped) backoffTimer.startTimeout(getBackoffMs(failureCount));
             }
             onStepEnd();
         }
@@ -50,13 +50,13 @@ export const createRetryLoop = (
     return {
         runSteps: () => void runSteps(),
         skipBackoff: () => {
-            backoffTimer.cancel();
+            backoffTimer.cancelTimeout();
             void runSteps();
         },
         getFailureCount: () => failureCount,
-        stop: () => {
+        stopSteps: () => {
             isStopped = true;
-            backoffTimer.cancel();
+            backoffTimer.cancelTimeout();
         },
     };
 };

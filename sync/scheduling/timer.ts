@@ -2,34 +2,34 @@ import type { Clock } from '@/sync/ports';
 
 export type Timer = {
     /** Does nothing while the timer is running. */
-    start(delayMs: number): void;
-    restart(delayMs: number): void;
-    cancel(): void;
+    startTimeout(delayMs: number): void;
+    restartTimeout(delayMs: number): void;
+    cancelTimeout(): void;
     isRunning(): boolean;
 };
 
 export const createTimer = (clock: Clock, onTimeout: () => void): Timer => {
     let cancelTimer: (() => void) | null = null;
 
-    const start = (delayMs: number): void => {
+    const startTimeout = (delayMs: number): void => {
         cancelTimer ??= clock.startTimer(() => {
             cancelTimer = null;
             onTimeout();
         }, delayMs);
     };
 
-    const cancel = (): void => {
+    const cancelTimeout = (): void => {
         cancelTimer?.();
         cancelTimer = null;
     };
 
     return {
-        start,
-        restart: (delayMs) => {
-            cancel();
-            start(delayMs);
+        startTimeout,
+        restartTimeout: (delayMs) => {
+            cancelTimeout();
+            startTimeout(delayMs);
         },
-        cancel,
+        cancelTimeout,
         isRunning: () => cancelTimer !== null,
     };
 };

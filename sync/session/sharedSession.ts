@@ -146,9 +146,9 @@ export const createSharedSession = (
             subscribeToRejections: rejections.subscribe,
             waitUntilLoaded: async () => (await waitForLoadedDrawing()).content.document,
             waitUntilPersisted: async () => drawing?.stored.flushWrites(),
-            retry: () => {
-                context.ports.realtime.reconnect();
-                drawing?.retry();
+            retryFailedWork: () => {
+                context.ports.realtime.reconnectSocket();
+                drawing?.retryFailedWork();
             },
             getSavedView,
             saveView: ({ x, y, zoom, rotationDeg }) => {

@@ -63,7 +63,7 @@ export type DrawingSession = {
     /** Resolves when every committed change set is in storage. Rejects when the write fails. */
     waitUntilPersisted(): Promise<void>;
     /** Repeats a failed read, local write, connection attempt or request at once. */
-    retry(): void;
+    retryFailedWork(): void;
     /** Returns null when the current user has not saved a view of this drawing. */
     getSavedView(): SavedView | null;
     saveView(view: SavedView): void;

@@ -160,7 +160,7 @@ describe('a full disk', () => {
         await world.clock.advanceTime(0);
 
         device.storage.faults.isDiskFull = false;
-        session.retry();
+        session.retryFailedWork();
         await world.clock.advanceTime(0);
 
         expect(session.status.getState().hasWriteError).toBe(false);
@@ -233,7 +233,7 @@ describe('an unreadable drawing', () => {
         expect(session.status.getState().phase).toBe('unreadable');
 
         device.storage.faults.isReadFailing = false;
-        session.retry();
+        session.retryFailedWork();
 
         expect((await session.waitUntilLoaded()).getPathCount()).toBe(2);
     });

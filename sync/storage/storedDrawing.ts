@@ -132,7 +132,7 @@ export const createStoredDrawing = (
         } catch (error) {
             buffer = mergeBuffers(log, buffer);
             failureCount += 1;
-            if (!isStopped) retryTimer.start(getBackoffMs(failureCount));
+            if (!isStopped) retryTimer.startTimeout(getBackoffMs(failureCount));
             throw error;
         } finally {
             if (!isStopped) onChange();
@@ -183,7 +183,7 @@ export const createStoredDrawing = (
         },
         stopWriting: () => {
             isStopped = true;
-            retryTimer.cancel();
+            retryTimer.cancelTimeout();
         },
         isStopped: () => isStopped,
     };

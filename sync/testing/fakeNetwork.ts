@@ -114,8 +114,8 @@ export const createFakeNetwork = (
             closeSocket(0);
             queueMicrotask(connectSocket);
         },
-        reconnect: () => queueMicrotask(connectSocket),
-        request: sendSocketRequest,
+        reconnectSocket: () => queueMicrotask(connectSocket),
+        sendRequest: sendSocketRequest,
         sendPresence: (update) => void sendSocketRequest('presence', update).catch(() => {}),
         subscribe: (name, listener) =>
             events.subscribe((event) => event.name === name && listener(event.payload as never)),
@@ -159,7 +159,7 @@ export const createFakeNetwork = (
                 .map(({ payload }) => payload as Payload),
         setOnline: (isOnline: boolean) => {
             conditions.isOnline = isOnline;
-            if (isOnline) realtime.reconnect();
+            if (isOnline) realtime.reconnectSocket();
             else closeSocket(1);
         },
         /** Stops all traffic without telling the client, whose process no longer runs. */

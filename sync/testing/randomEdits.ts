@@ -86,7 +86,7 @@ export const makeRandomEdit = (
         [2, erasePaths],
         [2, editSelection],
         [2, editLayers],
-        [2, editor.undo],
-        [1, editor.redo],
+        [2, editor.undoEdit],
+        [1, editor.redoEdit],
     ])();
 };

@@ -32,11 +32,11 @@ describe('sync state', () => {
     it('offers Retry after repeated failures, which reconnects at once', async () => {
         const { realtime } = await renderOnlineCanvas();
         await act(() => realtime.setConnected(false, 3));
-        jest.mocked(realtime.reconnect).mockClear();
+        jest.mocked(realtime.reconnectSocket).mockClear();
 
         await pressButton('Retry');
 
-        expect(realtime.reconnect).toHaveBeenCalled();
+        expect(realtime.reconnectSocket).toHaveBeenCalled();
     });
 
     it('shows a failed local write until Retry succeeds', async () => {

@@ -65,13 +65,13 @@ const Toolbar = ({ editor, onAddImage }: ToolbarProps): ReactElement => {
                 icon={Undo2}
                 label={formatMessage('tool.undo')}
                 isDisabled={!canUndo}
-                onPress={editor.undo}
+                onPress={editor.undoEdit}
             />
             <ToolButton
                 icon={Redo2}
                 label={formatMessage('tool.redo')}
                 isDisabled={!canRedo}
-                onPress={editor.redo}
+                onPress={editor.redoEdit}
             />
         </ScrollView>
     );

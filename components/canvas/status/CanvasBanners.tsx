@@ -43,7 +43,10 @@ const CanvasBanners = ({
                     tone="danger"
                     icon={TriangleAlert}
                     message={formatMessage('canvas.writeError')}
-                    action={{ label: formatMessage('syncStatus.retry'), onPress: session.retry }}
+                    action={{
+                        label: formatMessage('syncStatus.retry'),
+                        onPress: session.retryFailedWork,
+                    }}
                 />
             )}
             {drawing?.copyOffer && (

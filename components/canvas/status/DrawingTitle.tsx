@@ -45,7 +45,7 @@ const DrawingTitle = ({ drawing, session }: DrawingTitleProps): ReactElement => 
     const values = { count: status.pendingCount, fraction: status.progress };
 
     const handleRetry = (): void => {
-        session.retry();
+        session.retryFailedWork();
         showToast({ message: formatMessage('syncStatus.retrying') });
     };
 

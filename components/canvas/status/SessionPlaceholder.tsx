@@ -22,7 +22,11 @@ const SessionPlaceholder = ({ session }: SessionPlaceholderProps): ReactElement 
     const isOnline = useIsOnline();
     const { phase, progress, hasRepeatedFailures, movedToDrawingId } = useStore(session.status);
     const retryButton = (
-        <TextButton isLarge label={formatMessage('common.tryAgain')} onPress={session.retry} />
+        <TextButton
+            isLarge
+            label={formatMessage('common.tryAgain')}
+            onPress={session.retryFailedWork}
+        />
     );
 
     if (phase === 'missing' && movedToDrawingId === null) {

@@ -39,7 +39,7 @@ const EditorLayers = ({
     isStylusOnly = false,
 }: EditorLayersProps): ReactElement => {
     const formatMessage = useFormatMessage();
-    const { overlay, undo } = editor;
+    const { overlay, undoEdit } = editor;
     const { sharedCamera } = camera;
     const size = useStore(camera.viewport, (viewport) => viewport.size);
     const sceneRenderer = useSceneRenderer(document, camera);
@@ -50,7 +50,7 @@ const EditorLayers = ({
 
     const gesture = useSurfaceGesture(camera, size, isStylusOnly ? 'stylus' : 'any', (effect) => {
         'worklet';
-        if (effect.type === 'undo') scheduleOnRN(undo);
+        if (effect.type === 'undo') scheduleOnRN(undoEdit);
         if (effect.type !== 'tool') return;
         scheduleOnRN(handleToolEvent, effect.event);
         drawToolEvent(effect.event);

@@ -31,7 +31,7 @@ const ToolPreview = ({
         () => createToolRenderer({ document, overlay, sceneRenderer, scheduler: frameScheduler }),
         [document, overlay, sceneRenderer],
     );
-    useEffect(() => renderer.start(), [renderer]);
+    useEffect(() => renderer.startRendering(), [renderer]);
     const newPathSprite = useStore(renderer.newPathSprite);
     const dragSprite = useStore(renderer.dragSprite);
 

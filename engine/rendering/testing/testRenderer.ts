@@ -69,7 +69,7 @@ export const startTestRenderer = ({ paths, tool, stepCostMs = 0 }: TestRendererO
         ...testEditor,
         scheduler,
         sceneRenderer,
-        stopRenderer: sceneRenderer.start(),
+        stopRenderer: sceneRenderer.startRendering(),
         /** Every published scene. */
         scenes,
         getCurrentSurfaces,

@@ -75,10 +75,10 @@ export const useLiveStroke = (
             const indexes = unmountedIndexes.getState();
             if (indexes.length > 0) unmountedIndexes.setState(indexes.slice(MAX_MOUNTS_PER_FRAME));
         });
-        const unsubscribe = unmountedIndexes.subscribe(frameTask.request);
+        const unsubscribe = unmountedIndexes.subscribe(frameTask.requestRun);
         return () => {
             unsubscribe();
-            frameTask.cancel();
+            frameTask.cancelRun();
         };
     }, [unmountedIndexes]);
 

@@ -16,6 +16,6 @@ export const useSceneRenderer = (
         () => createSceneRenderer({ document, viewport, pixelRatio, scheduler: frameScheduler }),
         [document, viewport, pixelRatio],
     );
-    useEffect(() => renderer.start(), [renderer]);
+    useEffect(() => renderer.startRendering(), [renderer]);
     return renderer;
 };

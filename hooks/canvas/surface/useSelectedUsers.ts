@@ -31,20 +31,20 @@ export const useSelectedUsers = (
             const deferredUsers = selectedUsers
                 .filter((user) => !previousIds.has(user.userId))
                 .slice(MAX_ADDITIONS_PER_FRAME);
-            if (deferredUsers.length > 0) frameTask.request();
+            if (deferredUsers.length > 0) frameTask.requestRun();
 
             const identities = selectedUsers
                 .filter((user) => !deferredUsers.includes(user))
                 .map(({ userId, username, color }) => ({ userId, username, color }));
             selection.setState(replaceEqualDeep(selection.getState(), identities));
         });
-        frameTask.request();
-        const unsubscribeUsers = users.subscribe(frameTask.request);
-        const unsubscribeViewport = viewport.subscribe(frameTask.request);
+        frameTask.requestRun();
+        const unsubscribeUsers = users.subscribe(frameTask.requestRun);
+        const unsubscribeViewport = viewport.subscribe(frameTask.requestRun);
         return () => {
             unsubscribeUsers();
             unsubscribeViewport();
-            frameTask.cancel();
+            frameTask.cancelRun();
         };
     }, [users, viewport, selectUsers, selection]);
 

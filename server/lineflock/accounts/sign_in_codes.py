@@ -27,8 +27,8 @@ def hash_code(email: str, code: str) -> str:
 def issue_code(email: str, client_address: str) -> None:
     """Replace the code of `email`, and mail the new one after the commit."""
     address_rate = f"{get_settings().sign_in_codes_per_address_per_hour} per hour"
-    RateLimit("sign-in codes for one network address", address_rate).consume(client_address)
-    EMAIL_RATE_LIMIT.consume(email)
+    RateLimit("sign-in codes for one network address", address_rate).consume_quota(client_address)
+    EMAIL_RATE_LIMIT.consume_quota(email)
 
     code = f"{secrets.randbelow(1_000_000):06}"
     expires_at = get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES)

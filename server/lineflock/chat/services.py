@@ -33,7 +33,7 @@ def send_message(user: User, request: SendMessageRequest) -> ChatMessageSchema:
             raise ApiError(409, "message_id_taken", "Another user's message has this id.")
         return ChatMessageSchema.model_validate(stored)
 
-    MESSAGE_RATE_LIMIT.consume(user.id)
+    MESSAGE_RATE_LIMIT.consume_quota(user.id)
     row = ChatMessage(drawing_id=request.drawing_id, id=request.id, user=user, text=request.text)
     db.session.add(row)
     db.session.flush()

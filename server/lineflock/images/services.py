@@ -42,7 +42,7 @@ def read_upload(user: User, stream: IO[bytes]) -> NormalizedImage:
     if stream.seek(0, os.SEEK_END) > MAX_FILE_BYTES:
         raise create_file_size_error()
     stream.seek(0)
-    UPLOAD_RATE_LIMIT.consume(user.id)
+    UPLOAD_RATE_LIMIT.consume_quota(user.id)
     with DECODING_SEMAPHORE:
         return run_in_thread(normalize_image, stream)
 

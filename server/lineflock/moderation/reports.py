@@ -31,7 +31,7 @@ def create_report(user: User, request: CreateReportRequest) -> None:
     """Store a report, unless `user` already has an open one about the same subject."""
     lock_user(user)
     subject = load_subject(user, request)
-    REPORT_RATE_LIMIT.consume(user.id)
+    REPORT_RATE_LIMIT.consume_quota(user.id)
     statement = insert(Report).values(
         reporter_id=user.id,
         reported_user_id=subject.user_id,

@@ -45,14 +45,14 @@ CURSOR_ADAPTER = TypeAdapter(tuple[Timestamp, UUID])
 
 def lock_drawing_by_code(user: User, code: str | None) -> Drawing:
     """`user` must be locked, so that simultaneous guesses cannot pass the rate limit together."""
-    WRONG_CODE_RATE_LIMIT.check(user.id)
+    WRONG_CODE_RATE_LIMIT.check_quota(user.id)
     drawing = db.session.scalar(
         select(Drawing)
         .where(Drawing.join_code == code, Drawing.deleted_at.is_(None))
         .with_for_update(key_share=True)
     )
     if drawing is None:
-        WRONG_CODE_RATE_LIMIT.consume(user.id)
+        WRONG_CODE_RATE_LIMIT.consume_quota(user.id)
         raise ApiError(404, "invalid_join_code", "code is not the join code of any drawing.")
     return drawing
 

@@ -36,7 +36,7 @@ class SocketEvent:
     payload_model: type[BaseModel]
     handler: Callable[[Connection, Any], object]
 
-    def handle(self, connection: Connection, data: object) -> object:
+    def run_handler(self, connection: Connection, data: object) -> object:
         """Validate `data`, run the handler and return its acknowledgement."""
         try:
             payload = self.payload_model.model_validate(data)

@@ -91,7 +91,7 @@ class EventDispatcher:
         if event_name not in self._events:
             raise ApiError(404, "unknown_event", "The server has no event of this name.")
         with self._app.app_context():
-            return self._events[event_name].handle(self.connections[sid], data)
+            return self._events[event_name].run_handler(self.connections[sid], data)
 
 
 def init_realtime(app: Flask, blueprints: Iterable[EventBlueprint]) -> None:

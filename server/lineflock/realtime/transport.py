@@ -63,7 +63,9 @@ class BoundedSocket:
         data = self._socket.recv(READ_BYTES)
         self._unhandled_byte_count += len(data)
         if self._unhandled_byte_count > self._unhandled_byte_limit:
-            raise self._abort(f"it sent over {self._unhandled_byte_limit} bytes without an event")
+            raise self._abort_connection(
+                f"it sent over {self._unhandled_byte_limit} bytes without an event"
+            )
         return data
 
     def sendall(self, frame: bytes) -> None:
@@ -79,7 +81,7 @@ class BoundedSocket:
             return
         self._unsent_byte_count += len(frame)
         if self._unsent_byte_count > MAX_UNSENT_BYTES:
-            raise self._abort(f"it left over {MAX_UNSENT_BYTES} bytes unread")
+            raise self._abort_connection(f"it left over {MAX_UNSENT_BYTES} bytes unread")
         self._unsent_frames.append(frame)
         self._can_write.set()
 
@@ -118,7 +120,7 @@ class BoundedSocket:
                 self._unsent_byte_count -= len(data)
         self._shut_down()
 
-    def _abort(self, reason: str) -> OSError:
+    def _abort_connection(self, reason: str) -> OSError:
         logger.warning("Dropped a socket because %s", reason)
         self._shut_down()
         return ConnectionAbortedError(reason)

@@ -28,11 +28,11 @@ class Bounds(NamedTuple):
     def height(self) -> float:
         return self.bottom - self.top
 
-    def expand(self, margin: float) -> "Bounds":
+    def add_margin(self, margin: float) -> "Bounds":
         left, top, right, bottom = self
         return Bounds(left - margin, top - margin, right + margin, bottom + margin)
 
-    def intersects(self, other: "Bounds") -> bool:
+    def intersects_bounds(self, other: "Bounds") -> bool:
         return (
             self.left <= other.right
             and other.left <= self.right
@@ -83,13 +83,13 @@ def compute_content_bounds(path_bounds: Sequence[Bounds]) -> Bounds:
     100,000-unit canvas would otherwise shrink everything else to a few pixels.
     """
     core = _merge_bounds(path_bounds, trim_count=len(path_bounds) // 10)
-    fence = core.expand(OUTLIER_DISTANCE_FACTOR * max(core.width, core.height))
-    return _merge_bounds([bounds for bounds in path_bounds if bounds.intersects(fence)])
+    fence = core.add_margin(OUTLIER_DISTANCE_FACTOR * max(core.width, core.height))
+    return _merge_bounds([bounds for bounds in path_bounds if bounds.intersects_bounds(fence)])
 
 
 def compute_path_bounds(path: PathPayload) -> Bounds:
     points = flatten_path(path, path["transform"], BOUNDS_TOLERANCE)
-    return compute_bounds(points).expand(path["strokeWidth"] / 2)
+    return compute_bounds(points).add_margin(path["strokeWidth"] / 2)
 
 
 def _merge_bounds(all_bounds: Sequence[Bounds], trim_count: int = 0) -> Bounds:

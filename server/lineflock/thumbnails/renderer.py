@@ -46,7 +46,7 @@ def render_thumbnail(
         transform = (a, b, c, d, e + offset_x, f + offset_y)
         points = flatten_path(path, transform, CURVE_TOLERANCE)
         stroke_width = max(round(path["strokeWidth"] * scale), SUPERSAMPLING_FACTOR)
-        box = _clip_to_surface(compute_bounds(points).expand(stroke_width))
+        box = _clip_to_surface(compute_bounds(points).add_margin(stroke_width))
         if box is None:
             continue
         alpha = round(path["opacity"] * 255)

@@ -27,7 +27,7 @@ const StrokePreviews = ({
         () => createPreviewRenderer({ strokes, sceneRenderer, scheduler: frameScheduler }),
         [strokes, sceneRenderer],
     );
-    useEffect(() => renderer.start(), [renderer]);
+    useEffect(() => renderer.startRendering(), [renderer]);
 
     return useStore(renderer.previews).map(({ pathId, sprite }) => (
         <SpriteView key={pathId} sprite={sprite} sharedCamera={sharedCamera} />

@@ -134,7 +134,7 @@ describe('following', () => {
     test('ends when the other user leaves', async () => {
         const { getCamera, receiver } = await followAda();
 
-        await runAction(receiver.clear);
+        await runAction(receiver.clearPresence);
 
         expect(getCamera().followedUserId.getState()).toBeNull();
     });
