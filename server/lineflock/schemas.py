@@ -8,11 +8,13 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     Field,
+    GetPydanticSchema,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import core_schema
 
 MAX_SAFE_INTEGER = 2**53 - 1
 
@@ -59,6 +61,13 @@ UuidText = Annotated[
     str,
     StringConstraints(
         pattern=r"^[0-9A-Fa-f]{8}(-[0-9A-Fa-f]{4}){3}-[0-9A-Fa-f]{12}$", to_lower=True
+    ),
+    GetPydanticSchema(
+        lambda source_type, build_schema: core_schema.custom_error_schema(
+            build_schema(source_type),
+            "uuid_text",
+            custom_error_message="Input should be a UUID with hyphens",
+        )
     ),
     WithJsonSchema({"type": "string", "format": "uuid"}),
 ]

@@ -82,6 +82,11 @@ def test_unknown_fields_are_dropped():
     assert payload["anchors"] == [build_anchor(1, 1)]
 
 
+def test_id_without_hyphens_is_explained():
+    with pytest.raises(ApiError, match="pathId: Input should be a UUID with hyphens"):
+        parse_operation(build_add(DRAWING, uuid4().hex))
+
+
 def test_colors_are_upper_cased():
     operation = parse_operation(build_add(DRAWING, strokeColor="#1a2b3c"))
 

@@ -3,10 +3,10 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import delete, text
 from sqlalchemy.exc import OperationalError
 
-from lineflock.accounts.models import User
+from lineflock.accounts.models import User, UserSession
 from lineflock.database import db
 from lineflock.drawings.models import Role
 from lineflock.operations import group_commit, log_writer
@@ -203,6 +203,17 @@ def test_role_change_during_the_wait_for_the_lock_applies(app, owner, editor, dr
     result = submit_during_transaction(app, editor.connect(), build_add(drawing), demote_editor)
 
     assert get_error(result) == (403, "view_only")
+
+
+def test_sign_out_during_the_wait_for_the_lock_applies(app, editor, drawing):
+    def revoke_sessions():
+        # This lock leaves the drawing's row unchanged.
+        lock_log(UUID(drawing["id"]), [])
+        db.session.execute(delete(UserSession))
+
+    result = submit_during_transaction(app, editor.connect(), build_add(drawing), revoke_sessions)
+
+    assert get_error(result) == (401, "unauthorized")
 
 
 def test_id_logged_during_the_wait_for_the_lock_gets_its_first_result(app, owner, drawing, socket):

@@ -61,8 +61,9 @@ def test_removal_during_a_join_kicks_the_socket(app, editor, drawing, monkeypatc
     monkeypatch.setattr(events, "check_log_contains", lambda *_: remove_participants(app))
     socket = editor.connect()
 
-    socket.call("drawing:join", {"drawingId": drawing["id"]})
+    result = socket.call("drawing:join", {"drawingId": drawing["id"]})
 
+    assert get_error(result) == (403, "participant_removed")
     assert socket.get_events("kicked") == [{"drawingId": drawing["id"], "reason": "removed"}]
 
 

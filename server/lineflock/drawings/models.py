@@ -47,7 +47,11 @@ class Layer(Base):
 
 
 class Drawing(Base):
-    """An online drawing. Its row lock orders every change to its log and its participants."""
+    """An online drawing. Its row lock orders every change to its log and its participants.
+
+    A transaction that makes such a change must also write this row, as `lock_log` relies on that.
+    `load_drawing(lock=True)` does so, and so does any change of `participant_count`.
+    """
 
     __tablename__ = "drawings"
     __table_args__ = (

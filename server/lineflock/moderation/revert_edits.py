@@ -104,13 +104,15 @@ def find_path_edit(history: Iterable[HistoryEntry]) -> Edit | None:
 
 
 def find_layer_edits(drawing: Drawing, reverts: Sequence[Revert]) -> list[Edit]:
-    kept = db.session.scalars(
+    kept_sequence_numbers = db.session.scalars(
         select(Operation.sequence_number)
         .where(Operation.drawing_id == drawing.id, Operation.path_id.is_(None))
         .where(~build_reverted_condition(reverts))
         .order_by(Operation.sequence_number)
     ).all()
-    target_layers = replay_layers(drawing.initial_layers, read_payloads(drawing.id, kept))
+    target_layers = replay_layers(
+        drawing.initial_layers, read_payloads(drawing.id, kept_sequence_numbers)
+    )
     current_layers = {
         str(layer.id): {"name": layer.name, "visible": layer.visible, "locked": layer.locked}
         for layer in drawing.layers

@@ -1,4 +1,4 @@
-"""Locks a drawing and reads all that a commit needs, in one round trip."""
+"""Locks a drawing and reads all that a commit needs, usually in one round trip."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, fields
@@ -10,7 +10,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import ScalarSelect, Select, column, func, literal_column, select, text, true
 
 from lineflock.database import aggregate_as_json, db
-from lineflock.drawings.access import DRAWING_ID, IS_LIVE_DRAWING, create_drawing_not_found_error
+from lineflock.drawings.access import DRAWING_ID, IS_LIVE_DRAWING, load_drawing
 from lineflock.drawings.models import Drawing
 from lineflock.drawings.session_access import SESSION_ACCESS_COLUMN, SessionAccess
 from lineflock.operations.column_parameters import ColumnParameters
@@ -53,7 +53,7 @@ def select_by_ids(
 ) -> ScalarSelect[Any]:
     """Select the fields of `row_type` from the drawing's rows of `model` that have one of `ids`.
 
-    A lateral join with LIMIT is one index lookup for each id. For `id = ANY(...)`, the planner
+    A lateral join with LIMIT looks up each id separately. For `id = ANY(...)`, the planner
     scans all rows of a drawing that has grown since the table was last analyzed.
     """
     id_table = ids.select_rows()
@@ -67,16 +67,16 @@ def select_by_ids(
 
 
 def build_lock_statement() -> Select[*tuple[Any, ...]]:
-    """Take the row lock, and select a `LockedLog` unless the drawing changed during the wait.
+    """Select a `LockedLog` if the row lock is free and the drawing has not just changed.
 
-    A statement reads every table as it was before the wait. Each transaction that changes a
-    drawing's log or participants also writes its row, which gives that row a new `xmin`.
+    A statement reads every table as it was a moment before it takes the lock. Each transaction that
+    changes a drawing's log or participants also writes its row, which gives that row a new `xmin`.
     """
     locked_version: ScalarSelect[Any] = (
         select(column("xmin"))
         .where(IS_LIVE_DRAWING)
         .correlate(None)
-        .with_for_update(key_share=True)
+        .with_for_update(key_share=True, skip_locked=True)
         .scalar_subquery()
     )
     return select(
@@ -105,8 +105,10 @@ def lock_log(
         **OPERATION_IDS.encode_rows(operations),
         **PATH_IDS.encode_rows(operations),
     }
-    # A second attempt already holds the lock, so the drawing cannot change again.
-    for _attempt in range(2):
-        if row := db.session.connection().execute(LOCK_STATEMENT, parameters).mappings().first():
-            return LOCKED_LOG_ADAPTER.validate_python(dict(row))
-    raise create_drawing_not_found_error()
+    connection = db.session.connection()
+    row = connection.execute(LOCK_STATEMENT, parameters).mappings().first()
+    if row is None:
+        # Wait for the lock, and then read what has changed in the meantime.
+        load_drawing(drawing_id, lock=True)
+        row = connection.execute(LOCK_STATEMENT, parameters).mappings().one()
+    return LOCKED_LOG_ADAPTER.validate_python(dict(row))

@@ -31,7 +31,7 @@ def read_page_rows(
 ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
     """Return the first rows by `key_column`, up to either page limit, and the next cursor.
 
-    Each row ends with one more column than `statement` selects.
+    Each row has the columns of `statement`, and then `end_offset`.
     """
     page = statement.order_by(key_column).limit(MAX_PAGE_ROWS).subquery()
     row_size = func.coalesce(func.octet_length(page.c.payload), 0)
@@ -69,8 +69,11 @@ def serialize_operations(drawing_id: UUID, rows: Iterable[OperationRow]) -> list
 
 
 def convert_operation_row(row: Row[*tuple[Any, ...]]) -> OperationRow:
-    *values, client_time, server_time, _end_offset = row
-    return OperationRow(*values, *map(format_timestamp, (client_time, server_time)))
+    values = row._asdict()
+    del values["end_offset"]
+    for name in ("client_time", "server_time"):
+        values[name] = format_timestamp(values[name])
+    return OperationRow(**values)
 
 
 def read_operation_page(drawing_id: UUID, query: OperationQuery, **extra_fields: object) -> bytes:

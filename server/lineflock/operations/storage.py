@@ -1,6 +1,6 @@
 """Writes any number of operations and paths, and advances their drawing, in one round trip."""
 
-from sqlalchemy import Boolean, bindparam, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from lineflock.database import db
@@ -48,22 +48,32 @@ def build_save_statement() -> Insert:
             Path.is_deleted: insert_paths.excluded.is_deleted,
         },
     )
-    insert_operations = build_insert(Operation, OPERATION_PARAMETERS)
-    update_drawing = (
-        update(Drawing)
-        .where(Drawing.id == DRAWING_ID, bindparam("advances_drawing", type_=Boolean))
-        .values(
-            sequence_number=bindparam("new_sequence_number"),
-            last_server_time=bindparam("new_server_time"),
-            updated_at=bindparam("new_server_time"),
-            path_count=bindparam("new_path_count"),
-            image_count=bindparam("new_image_count"),
-        )
+    return upsert_paths.add_cte(build_insert(Operation, OPERATION_PARAMETERS).cte())
+
+
+SAVE_ROWS = build_save_statement()
+ADVANCE_DRAWING = (
+    update(Drawing)
+    .where(Drawing.id == DRAWING_ID)
+    .values(
+        sequence_number=bindparam("new_sequence_number"),
+        last_server_time=bindparam("new_server_time"),
+        updated_at=bindparam("new_server_time"),
+        path_count=bindparam("new_path_count"),
+        image_count=bindparam("new_image_count"),
     )
-    return upsert_paths.add_cte(insert_operations.cte(), update_drawing.cte())
+)
+SAVE_ROWS_AND_ADVANCE_DRAWING = SAVE_ROWS.add_cte(ADVANCE_DRAWING.cte())
 
 
-SAVE_STATEMENT = build_save_statement()
+def encode_counters(log: LockedLog) -> dict[str, object]:
+    return {
+        DRAWING_ID.key: log.drawing_id,
+        "new_sequence_number": log.sequence_number,
+        "new_server_time": log.last_server_time,
+        "new_path_count": log.path_count,
+        "new_image_count": log.image_count,
+    }
 
 
 def save_rows(
@@ -73,19 +83,16 @@ def save_rows(
     *,
     advances_drawing: bool,
 ) -> None:
-    """With `advances_drawing`, also write the counters of `log` to the drawing's row."""
+    """Without `advances_drawing`, the caller calls `advance_drawing` before it commits."""
+    statement = SAVE_ROWS_AND_ADVANCE_DRAWING if advances_drawing else SAVE_ROWS
     parameters = {
-        DRAWING_ID.key: log.drawing_id,
-        "advances_drawing": advances_drawing,
-        "new_sequence_number": log.sequence_number,
-        "new_server_time": log.last_server_time,
-        "new_path_count": log.path_count,
-        "new_image_count": log.image_count,
+        **encode_counters(log),
         **OPERATION_PARAMETERS.encode_rows(operation_rows),
         **PATH_PARAMETERS.encode_rows(path_rows),
     }
-    db.session.connection().execute(SAVE_STATEMENT, parameters)
+    db.session.connection().execute(statement, parameters)
 
 
 def advance_drawing(log: LockedLog) -> None:
-    save_rows(log, [], [], advances_drawing=True)
+    """Write the counters of `log` to the drawing's row."""
+    db.session.connection().execute(ADVANCE_DRAWING, encode_counters(log))

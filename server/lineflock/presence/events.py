@@ -20,11 +20,13 @@ def update_presence(connection: Connection, payload: PresenceUpdate) -> None:
     if role is None:
         check_access(connection.load_user(), payload.drawing_id)
         raise ApiError(409, "room_not_joined", "Send drawing:join before presence.")
+    if connection.username is None:
+        raise ApiError(403, "username_required", "The socket has no username yet.")
     queue_entry(
         PresenceEntry(
             drawingId=payload.drawing_id,
             userId=connection.user_id,
-            username=connection.username or "",
+            username=connection.username,
             color=connection.cursor_color,
             x=payload.x,
             y=payload.y,

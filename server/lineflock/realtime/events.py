@@ -1,5 +1,6 @@
 """Declaration of socket events."""
 
+import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any, TypeVar, get_type_hints
@@ -11,6 +12,8 @@ from pydantic import BaseModel, ValidationError
 from lineflock.errors import convert_validation_error
 from lineflock.realtime.connections import Connection
 from lineflock.realtime.transport import current_socket
+
+logger = logging.getLogger(__name__)
 
 Handler = TypeVar("Handler", bound=Callable[[Connection, Any], object])
 
@@ -24,8 +27,11 @@ def call_after_acknowledgement(callback: Callable[[], None]) -> None:
     app_context = current_app.app_context()
 
     def run_callback() -> None:
-        with app_context:
-            callback()
+        try:
+            with app_context:
+                callback()
+        except Exception:
+            logger.exception("A callback failed after its event's acknowledgement")
 
     # Unlike `spawn`, a timer also lets the socket's writer run first.
     gevent.spawn_later(0, run_callback)

@@ -27,9 +27,9 @@ def encode_frame(event_name: str, payload: object) -> bytes:
 class RoomManager(socketio.Manager):  # type: ignore[misc]
     """Delivers events to the sockets of this process."""
 
-    def emit(
-        self, event: str, data: object, namespace: str, room: str, **_unused_options: object
-    ) -> None:
+    def emit(self, event: str, data: object, namespace: str, room: str, **options: object) -> None:
+        if options.get("skip_sid") or options.get("callback"):
+            raise NotImplementedError("RoomManager supports neither skip_sid nor callback.")
         frame = encode_frame(event, data)
         for sid, _ in self.get_participants(namespace, room):
             if bounded_socket := self.server.get_environ(sid).get(SOCKET_ENVIRON_KEY):
