@@ -44,6 +44,17 @@ export const createBufferedIndex = (): BufferedIndex => {
         return paths;
     };
 
+    const hasPath = (layerIds: readonly string[], bounds: Bounds): boolean => {
+        const isMatch = (path: PathRecord): boolean =>
+            intersectsBounds(path.bounds, bounds) &&
+            layerIds.includes(path.layerId) &&
+            !removedPaths.has(path);
+        const hasIndexedPath =
+            trees.hasPath(layerIds, bounds) &&
+            (removedPaths.size === 0 || trees.searchPaths(bounds).some(isMatch));
+        return hasIndexedPath || Array.from(addedPaths).some(isMatch);
+    };
+
     return {
         hasBufferedChanges,
         flushChanges,
@@ -54,10 +65,7 @@ export const createBufferedIndex = (): BufferedIndex => {
                 if (after && !removedPaths.delete(after)) addedPaths.add(after);
             }),
         searchPaths,
-        hasPath: (layerIds, bounds) =>
-            hasBufferedChanges()
-                ? searchPaths(bounds).some((path) => layerIds.includes(path.layerId))
-                : trees.hasPath(layerIds, bounds),
+        hasPath,
         getLayerPaths: (layerId) => {
             flushChanges();
             return trees.getLayerPaths(layerId);

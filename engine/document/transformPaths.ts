@@ -11,6 +11,7 @@ import {
 } from '@/engine/geometry/bounds';
 import {
     getDeterminant,
+    isIdentityTransform,
     isTranslation,
     multiplyTransforms,
     roundTransform,
@@ -42,7 +43,10 @@ export const measurePaths = (
     transform: Transform,
     measurePath: (path: PathRecord) => Bounds,
 ): Bounds => {
-    const estimates = paths.map((path) => transformBounds(transform, path.bounds));
+    const isUnchanged = isIdentityTransform(transform);
+    const estimates = paths.map(({ bounds }) =>
+        isUnchanged ? bounds : transformBounds(transform, bounds),
+    );
     const outer = uniteBoundsList(estimates);
     const isOutermost = ({ minX, minY, maxX, maxY }: Bounds): boolean =>
         minX === outer.minX || minY === outer.minY || maxX === outer.maxX || maxY === outer.maxY;

@@ -22,5 +22,7 @@ export const createNewPath = (
     });
 };
 
+/** Returns whether the document now holds `paths`. A session that has closed ignores a commit. */
 export const commitNewPaths = (context: EditorContext, paths: readonly PathRecord[]): boolean =>
-    context.commitEdits(paths.map((path) => ({ type: 'add', path })));
+    context.commitEdits(paths.map((path) => ({ type: 'add', path }))) &&
+    context.document.getPath(paths[0].id) !== undefined;

@@ -26,9 +26,9 @@ export const isLineThroughBounds = ({ start, end }: Edge, bounds: Bounds): boole
  */
 export const createPolygonTest = (vertices: readonly Point[]): ((point: Point) => boolean) => {
     const { minY, maxY } = getPointsBounds(vertices);
-    const bandHeight = (maxY - minY) / BAND_COUNT;
+    const bandHeight = Math.max((maxY - minY) / BAND_COUNT, Number.MIN_VALUE);
     const getBandIndex = (y: number): number =>
-        clampNumber((y - minY) / bandHeight, 0, BAND_COUNT - 1) | 0;
+        clampNumber(Math.floor((y - minY) / bandHeight), 0, BAND_COUNT - 1);
 
     const bands = Array.from({ length: BAND_COUNT }, (): Edge[] => []);
     getPolygonEdges(vertices).forEach((edge) => {
@@ -43,7 +43,9 @@ export const createPolygonTest = (vertices: readonly Point[]): ((point: Point) =
         let isInside = false;
         for (let index = 0; index < edges.length; index++) {
             const { start, end } = edges[index];
-            if (start.y > y === end.y > y) continue;
+            const isStartBelow = start.y > y;
+            const isEndBelow = end.y > y;
+            if (isStartBelow === isEndBelow) continue;
             const crossingX = start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
             if (crossingX > x) isInside = !isInside;
         }

@@ -41,6 +41,9 @@ export const createScaling = (scaleX: number, scaleY: number, center?: Point): T
 export const isTranslation = (transform: Transform): boolean =>
     transform[0] === 1 && transform[1] === 0 && transform[2] === 0 && transform[3] === 1;
 
+export const isIdentityTransform = (transform: Transform): boolean =>
+    isTranslation(transform) && transform[4] === 0 && transform[5] === 0;
+
 export const getDeterminant = (transform: Transform): number =>
     transform[0] * transform[3] - transform[1] * transform[2];
 

@@ -1,3 +1,4 @@
+import { CANVAS_BOUNDS } from '@/engine/constants';
 import type { ReadonlyDocument } from '@/engine/document/types';
 import { getBoundsCenter, transformBounds } from '@/engine/geometry/bounds';
 import { invertTransform } from '@/engine/geometry/transform';
@@ -91,5 +92,5 @@ export const isContentOffscreen = (document: ReadonlyDocument, viewport: Viewpor
             if (document.hasVisiblePath(transformBounds(screenToCanvas, cell))) return false;
         }
     }
-    return document.getContentBounds() !== null;
+    return document.hasVisiblePath(CANVAS_BOUNDS);
 };

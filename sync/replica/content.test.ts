@@ -1,5 +1,7 @@
+import { CANVAS_BOUNDS } from '@/engine/constants';
 import { getBoundsCenter } from '@/engine/geometry/bounds';
 import { THUMBNAIL_IDLE_DELAY_MS } from '@/sync/replica/thumbnail';
+import { parseKey } from '@/sync/storage/keys';
 import { createTestWorld, getDocument, getPaths, sortById } from '@/sync/testing/testWorld';
 
 describe('a large drawing with a saved view', () => {
@@ -46,6 +48,33 @@ describe('a large drawing with a saved view', () => {
 
         const expected = sortById([added, ...storedPaths.filter((path) => path !== unloaded)]);
         expect(getPaths(session).map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+    });
+});
+
+describe('a change that is too large to index in one task', () => {
+    const PATH_COUNT = 1_000;
+
+    const commitLargeChange = async () => {
+        const world = createTestWorld();
+        const drawing = await world.startOfflineDrawing();
+        world.addPaths(drawing.session, PATH_COUNT);
+        return { world, ...drawing };
+    };
+
+    test('can be searched at once', async () => {
+        const { session } = await commitLargeChange();
+
+        expect(getDocument(session).searchPaths(CANVAS_BOUNDS)).toHaveLength(PATH_COUNT);
+    });
+
+    test('is compacted without a further edit', async () => {
+        const { world, device } = await commitLargeChange();
+
+        await world.clock.advanceTime(1_000);
+
+        const rowTypes = [...device.storage.rows.keys()].map((key) => parseKey(key)?.rowType);
+        expect(rowTypes).toContain('snapshot');
+        expect(rowTypes).not.toContain('log');
     });
 });
 

@@ -29,7 +29,7 @@ import { isJsonEqual } from '@/sync/values';
 /** Half the diagonal of a large phone's screen, in screen points. */
 const FIRST_VIEWPORT_RADIUS = 520;
 const LOG_TARGETS_PER_STEP = 500;
-const INDEX_CHANGES_PER_STEP = 500;
+const INDEX_CHANGES_PER_STEP = 200;
 
 /** `partial`: the area around the saved view is loaded, and the document can be edited. */
 export type ContentPhase = 'loading' | 'partial' | 'complete' | 'unreadable' | 'closed';
@@ -74,7 +74,10 @@ export const openContent = (
         if (spatialIndex.hasBufferedChanges()) indexTimer.startTimeout(0);
     };
 
-    const indexTimer = createTimer(ports.clock, updateIndex);
+    const indexTimer = createTimer(ports.clock, () => {
+        updateIndex();
+        scheduleCompaction();
+    });
 
     const writeTargets = (targets: ReadonlySet<EditTarget>): void => {
         const metadata = stored.getMetadata();
@@ -153,11 +156,16 @@ export const openContent = (
         scheduleMaintenance();
     };
 
-    const scheduleMaintenance = (): void => {
-        if (phase !== 'complete') return;
-        thumbnailWriter.scheduleWrite();
+    const scheduleCompaction = (): void => {
         // No compaction may outlast this content, since the next one starts its own.
-        if (!isClosing) void compactor.compactIfDue();
+        if (phase !== 'complete' || isClosing) return;
+        // A large change is indexed first, so that the two do not share a task.
+        if (!spatialIndex.hasBufferedChanges()) void compactor.compactIfDue();
+    };
+
+    const scheduleMaintenance = (): void => {
+        if (phase === 'complete') thumbnailWriter.scheduleWrite();
+        scheduleCompaction();
     };
 
     const loading = loadDocument().then(

@@ -1,6 +1,6 @@
 import { ignoreError } from '@/sync/scheduling/tasks';
 
-/** Lets the next page of a list travel while the current one is processed. */
+/** Requests the next page of a list while the current one is processed. */
 export type PagePrefetcher<Cursor, Page> = {
     prefetchPage(cursor: Cursor): void;
     /** Uses the prefetched request once if it has this `cursor`, and otherwise makes a new one. */

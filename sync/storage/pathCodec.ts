@@ -1,5 +1,5 @@
 import type { Layer, PathKind, PathRecord } from '@/engine/document/types';
-import { IDENTITY_TRANSFORM } from '@/engine/geometry/transform';
+import { IDENTITY_TRANSFORM, isIdentityTransform } from '@/engine/geometry/transform';
 import type { PackedAnchors, Transform } from '@/engine/geometry/types';
 
 export type StoredPath = [
@@ -26,15 +26,11 @@ export type PathCodec = {
     decodePath(stored: StoredPath): PathRecord;
 };
 
-const isIdentity = (transform: Transform): boolean =>
-    transform === IDENTITY_TRANSFORM ||
-    transform.every((value, index) => value === IDENTITY_TRANSFORM[index]);
-
 /** Returns an upper estimate of the length of the path's JSON. */
 export const estimateStoredLength = (path: PathRecord): number =>
     170 +
     path.anchors.length +
-    (isIdentity(path.transform) ? 0 : 150) +
+    (isIdentityTransform(path.transform) ? 0 : 150) +
     (path.imageUrl === null ? 0 : 20 + path.imageUrl.length);
 
 /** A stored path names its layer by an index into the sorted layer ids, which never change. */
@@ -57,7 +53,7 @@ export const createPathCodec = (layers: readonly Layer[]): PathCodec => {
             path.bounds.minY,
             path.bounds.maxX,
             path.bounds.maxY,
-            isIdentity(path.transform) ? null : path.transform,
+            isIdentityTransform(path.transform) ? null : path.transform,
             path.imageUrl === null ? null : [path.imageUrl, path.imageW, path.imageH],
         ],
         // Without a JIT, indexing is several times faster than destructuring, which iterates.
