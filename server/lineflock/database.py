@@ -81,10 +81,7 @@ def aggregate_as_json(statement: Select[*tuple[Any, ...]]) -> ScalarSelect[Any]:
 
 
 def enable_autocommit() -> None:
-    """Let a context that only reads do without a transaction. Call this before its first query.
-
-    That saves two round trips, and the rollback on which psycopg discards its prepared statements.
-    """
+    """Save a context that only reads two round trips. Call this before its first query."""
     db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 

@@ -86,9 +86,11 @@ def commit_batch(session_id: UUID, batch: Batch) -> list[Result]:
         if not submission.outcome.done():
             group, queue.submissions = queue.submissions, []
             committed_rows = commit_group(drawing_id, group)
-    # The sender's next batch then waits neither for Redis nor for the echo of this one.
-    if committed_rows:
+    if committed_rows and len(batch) > 1:
+        # A further batch may follow, and should not wait for Redis or for the echo of this one.
         call_after_acknowledgement(lambda: broadcast_operations(drawing_id, committed_rows))
+    elif committed_rows:
+        broadcast_operations(drawing_id, committed_rows)
     outcome = submission.outcome.result()
     if isinstance(outcome, ApiError):
         raise outcome

@@ -90,10 +90,10 @@ def test_pipelined_events_are_handled_in_order(owner, drawing, join_room):
     assert [(result["sequenceNumber"], result["id"]) for result in results] == expected
 
 
-def test_acknowledgement_precedes_the_broadcast(owner, drawing, join_room):
+def test_batch_is_acknowledged_before_its_broadcast(owner, drawing, join_room):
     socket = join_room(owner)
 
-    socket.websocket.send(f"421{json.dumps(['op', build_add(drawing)])}")
+    socket.websocket.send(f"421{json.dumps(['op', [build_add(drawing), build_add(drawing)]])}")
 
     assert [socket.read_packet(("431", "42["))[:3] for _ in range(2)] == ["431", "42["]
 
