@@ -1,5 +1,4 @@
 from lineflock.database import enable_autocommit
-from lineflock.drawings.models import Role
 from lineflock.drawings.schemas import DrawingHead, DrawingHeadRequest, DrawingReference
 from lineflock.operations.head import check_log_contains, read_head
 from lineflock.realtime.connections import Connection
@@ -16,8 +15,8 @@ def join_drawing_room(connection: Connection, payload: DrawingHeadRequest) -> Dr
     enable_autocommit()
     head = read_head(connection.session_id, payload.drawing_id)
     check_log_contains(head, payload.sequence_number, payload.server_time)
-    enter_room(connection, payload.drawing_id, Role.VIEWER)
-    # This sets the role. A removal or an operation can have committed since the check.
+    enter_room(connection, payload.drawing_id, head.reader_role)
+    # A removal or an operation can have committed between the check and the entry.
     revalidate_rooms([connection])
     return DrawingHead.model_validate(read_head(connection.session_id, payload.drawing_id))
 

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from lineflock.accounts.authentication import IS_LISTED_SESSION, check_user_active
 from lineflock.accounts.models import User, UserSession
 from lineflock.database import aggregate_as_json
-from lineflock.drawings.access import DRAWING_ID, check_role
+from lineflock.drawings.access import DRAWING_ID
 from lineflock.drawings.models import Participant, ParticipantStatus, Role
 
 
@@ -42,11 +42,7 @@ SESSION_ACCESS_COLUMN = aggregate_as_json(
 ).label("sessions")
 
 
-def authorize_session(
-    sessions: Iterable[SessionAccess], session_id: UUID, minimum_role: Role
-) -> SessionAccess:
-    """Return the entry of `session_id`. Raise 401 or 403 unless it has at least `minimum_role`."""
+def get_active_session(sessions: Iterable[SessionAccess], session_id: UUID) -> SessionAccess:
+    """Return the entry of `session_id`. Raise 401 for none, and 403 for a suspended user."""
     matches = (access for access in sessions if access.session_id == session_id)
-    access = check_user_active(next(matches, None))
-    check_role(access, minimum_role)
-    return access
+    return check_user_active(next(matches, None))

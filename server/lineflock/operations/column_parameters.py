@@ -1,7 +1,7 @@
 """Passes any number of rows to a statement, as one text parameter for each column.
 
-A parameter holds one line for each row, and an empty line is NULL. Python builds this, and
-PostgreSQL splits it, in a third of the time of JSON or of the driver's arrays.
+A parameter holds one line for each row, and an empty line is NULL. PostgreSQL splits this in about
+a third of the time that it takes to parse the same rows as JSON.
 """
 
 from collections.abc import Sequence

@@ -11,8 +11,9 @@ from uuid import UUID
 from weakref import WeakValueDictionary
 
 from lineflock.database import commit_transaction
+from lineflock.drawings.access import check_role
 from lineflock.drawings.models import Role
-from lineflock.drawings.session_access import authorize_session
+from lineflock.drawings.session_access import get_active_session
 from lineflock.errors import ApiError, convert_exception
 from lineflock.operations.batches import Batch, InvalidOperation, Result, apply_batch
 from lineflock.operations.locked_log import lock_log
@@ -55,7 +56,8 @@ def write_group(
     outcomes: list[Outcome] = []
     for submission in group:
         try:
-            access = authorize_session(log.sessions, submission.session_id, Role.EDITOR)
+            access = get_active_session(log.sessions, submission.session_id)
+            check_role(access, Role.EDITOR)
             author = Author(access.user_id, access.username)
             outcomes.append(apply_batch(writer, author, submission.batch))
         except ApiError as error:

@@ -1,35 +1,43 @@
 """The end of a drawing's log, which each client compares with its own every few seconds."""
 
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import TypeAdapter
 from sqlalchemy import select
 
 from lineflock.database import db
-from lineflock.drawings.access import DRAWING_ID, IS_LIVE_DRAWING, create_drawing_not_found_error
+from lineflock.drawings.access import (
+    DRAWING_ID,
+    IS_LIVE_DRAWING,
+    check_role,
+    create_drawing_not_found_error,
+)
 from lineflock.drawings.models import Drawing, Role
 from lineflock.drawings.session_access import (
     SESSION_ACCESS_COLUMN,
     SessionAccess,
-    authorize_session,
+    get_active_session,
 )
 from lineflock.errors import ApiError
 from lineflock.operations.models import Operation
 
 SELECT_HEAD = select(
-    Drawing.id.label("drawing_id"),
     Drawing.sequence_number,
     Drawing.last_server_time,
     SESSION_ACCESS_COLUMN,
 ).where(IS_LIVE_DRAWING)
 
 
-class LogHead(BaseModel, from_attributes=True):
+SESSIONS_ADAPTER = TypeAdapter(list[SessionAccess])
+
+
+class LogHead(NamedTuple):
     drawing_id: UUID
     sequence_number: int
     last_server_time: datetime
-    sessions: list[SessionAccess]
+    reader_role: Role
 
 
 def read_head(session_id: UUID, drawing_id: UUID) -> LogHead:
@@ -38,9 +46,9 @@ def read_head(session_id: UUID, drawing_id: UUID) -> LogHead:
     row = db.session.connection().execute(SELECT_HEAD, parameters).first()
     if row is None:
         raise create_drawing_not_found_error()
-    head = LogHead.model_validate(row)
-    authorize_session(head.sessions, session_id, Role.VIEWER)
-    return head
+    sessions = SESSIONS_ADAPTER.validate_python(row.sessions)
+    role = check_role(get_active_session(sessions, session_id), Role.VIEWER)
+    return LogHead(drawing_id, row.sequence_number, row.last_server_time, role)
 
 
 def check_log_contains(

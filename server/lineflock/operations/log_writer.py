@@ -12,7 +12,7 @@ from lineflock.images.services import mark_image_referenced
 from lineflock.operations.locked_log import LockedLog
 from lineflock.operations.models import PathKind
 from lineflock.operations.payloads import LayerUpdate
-from lineflock.operations.prepared import PathSummary, PreparedOperation
+from lineflock.operations.prepared import PathChangeSummary, PreparedOperation
 from lineflock.operations.queries import serialize_operations
 from lineflock.operations.rows import OperationRow, PathRow
 from lineflock.operations.schemas import (
@@ -88,7 +88,7 @@ class LogWriter:
 
     def _apply_operation(self, author: Author, operation: PreparedOperation) -> None:
         match operation.change:
-            case PathSummary() as summary:
+            case PathChangeSummary() as summary:
                 self._put_path(author, summary)
             case DeletePathOperation(path_id=path_id):
                 if path := self._paths.get(path_id):
@@ -118,7 +118,7 @@ class LogWriter:
         log.last_server_time = server_time
         return create_accepted_result(row.id, row.sequence_number, row.server_time)
 
-    def _put_path(self, author: Author, summary: PathSummary) -> None:
+    def _put_path(self, author: Author, summary: PathChangeSummary) -> None:
         self._check_layer_id(summary.layer_id)
         # A new path id starts as a deleted path, so adding and restoring share their checks.
         path = self._paths.get(summary.id) or PathRow(

@@ -16,7 +16,7 @@ from lineflock.operations.schemas import (
 from lineflock.schemas import format_timestamp
 
 
-class PathSummary(NamedTuple):
+class PathChangeSummary(NamedTuple):
     """The fields of an add or an update that are checked against the drawing."""
 
     id: str
@@ -25,7 +25,7 @@ class PathSummary(NamedTuple):
     image_url: str | None
 
 
-Change = PathSummary | DeletePathOperation | UpdateLayerOperation | ReorderLayersOperation
+Change = PathChangeSummary | DeletePathOperation | UpdateLayerOperation | ReorderLayersOperation
 
 
 @dataclass(slots=True)
@@ -46,7 +46,9 @@ def summarize_change(operation: AnyOperation) -> Change:
     match operation.type:
         case "add" | "update":
             path = operation.payload
-            return PathSummary(operation.path_id, path["layerId"], path["kind"], path["imageUrl"])
+            return PathChangeSummary(
+                operation.path_id, path["layerId"], path["kind"], path["imageUrl"]
+            )
         case _:
             return operation
 
